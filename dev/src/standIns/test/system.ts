@@ -29,5 +29,5 @@ export function createSystem() {
     openedUrls,
   };
 
-  return { system, controls };
+  return { system, controls, watchClock: stoppedAt.subscribe };
 }
