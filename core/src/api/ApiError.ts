@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+export const apiErrorSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+  agencies: z.array(z.object({ id: z.string(), name: z.string() })).optional(),
+});
+export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
+
+/** A call's failure, as the server throws it and as its clients catch it. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly body: ApiErrorBody,
+  ) {
+    super(body.message);
+  }
+}
+
+const NO_ANSWER = 0;
+
+export function unreachable(): ApiError {
+  return new ApiError(NO_ANSWER, {
+    code: 'unreachable',
+    message: 'The server could not be reached.',
+  });
+}
+
+export function hasCode(error: unknown, code: string): error is ApiError {
+  return error instanceof ApiError && error.body.code === code;
+}
+
+/** The sign-in, and not the call itself, is what the server turned down. */
+export function endsSignIn(error: unknown): error is ApiError {
+  return hasCode(error, 'unauthorized') || hasCode(error, 'suspended');
+}
+
+/** The server understood the call and said no, so repeating it won't help. */
+export function isRefusal(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError &&
+    error.status >= 400 &&
+    error.status < 500 &&
+    ![408, 429].includes(error.status) &&
+    !endsSignIn(error)
+  );
+}

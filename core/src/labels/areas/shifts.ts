@@ -1,0 +1,33 @@
+export const shiftLabels = {
+  findShifts: 'Find {shifts}',
+  'findShifts.empty': 'No open {shifts} right now',
+  'findShifts.emptyHint': 'Pull down to look again.',
+
+  'shift.date': 'Date',
+  'shift.time': 'Time',
+  'shift.break': 'Unpaid break',
+  'shift.rate': 'Rate',
+  'shift.rate.hour': '{{amount}} an hour',
+  'shift.rate.shift': '{{amount}} for the {shift}',
+  'shift.per.hour': '/h',
+  'shift.per.shift': '/{shift}',
+  'shift.estimatedPay': 'Estimated {pay}',
+  'shift.about': 'about {{amount}}',
+  'shift.notes': 'Notes',
+  'shift.loneWorking': 'Lone working',
+  'shift.needsApproval': 'Needs approval',
+  'shift.accept': 'Accept',
+  'shift.request': 'Request',
+  'shift.accepted': 'Added to your {schedule}',
+  'shift.requested': 'Requested. Your {agency} will confirm it.',
+
+  'shift.status.open': 'Open',
+  'shift.status.requested': 'Requested',
+  'shift.status.assigned': 'Assigned',
+  'shift.status.inProgress': 'On {shift}',
+  'shift.status.completed': 'Completed',
+  'shift.status.cancelled': 'Cancelled',
+
+  'error.shift_taken': 'No longer available',
+  'error.overlaps_shift': 'Overlaps another of your {shifts}',
+};
