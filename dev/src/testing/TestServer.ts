@@ -1,0 +1,23 @@
+import type { Agency, NewAgency } from '@rotalight/core/agency/schemas';
+import type { Mail } from '@rotalight/server/config/mailer';
+
+/** What a test can do to a server besides calling it. */
+export type ServerControls = {
+  /** The clock stands still wherever it is put. */
+  setTime(instant: string): Promise<void>;
+  passMinutes(minutes: number): Promise<void>;
+  /** Oldest first. */
+  mailsTo(address: string): Promise<Mail[]>;
+  setMailDown(isDown: boolean): Promise<void>;
+  /** What the server has logged as errors during this test. */
+  errors(): Promise<string[]>;
+  createAgency(details: NewAgency): Promise<Agency>;
+  query(statement: string, values?: unknown[]): Promise<unknown[]>;
+  /** Starts one more server on the same database, for this test. Gives its address. */
+  startAnother(): Promise<string>;
+  /** Undoes what a test did to the clock, the mail and the servers. */
+  reset(): Promise<void>;
+  stop(): Promise<void>;
+};
+
+export type TestServer = ServerControls & { url: string };

@@ -1,0 +1,91 @@
+create extension if not exists btree_gist;
+
+create table sites (
+  id uuid primary key default gen_random_uuid(),
+  agency_id uuid not null references agencies,
+  name text not null,
+  address text not null,
+  lat double precision not null check (lat between -90 and 90),
+  lng double precision not null check (lng between -180 and 180),
+  time_zone text not null,
+  geofence_radius_m integer not null check (geofence_radius_m > 0),
+  unique (id, agency_id)
+);
+create index on sites (agency_id, name, id);
+
+create table checkpoints (
+  id uuid primary key default gen_random_uuid(),
+  site_id uuid not null references sites,
+  position bigint generated always as identity,
+  label text not null,
+  code text not null unique,
+  code_hash uuid not null,
+  lat double precision,
+  lng double precision,
+  -- A removed checkpoint stays, for the scans that refer to it.
+  is_removed boolean not null default false
+);
+create index on checkpoints (site_id, position);
+
+create table shifts (
+  id uuid primary key default gen_random_uuid(),
+  agency_id uuid not null,
+  site_id uuid not null,
+  role text not null,
+  start_at timestamptz not null,
+  end_at timestamptz not null,
+  break_min integer not null check (break_min >= 0),
+  pay_rate numeric(11, 2) not null check (pay_rate >= 0),
+  rate_unit text not null check (rate_unit in ('hour', 'shift')),
+  status text not null check (status in
+    ('open', 'requested', 'assigned', 'inProgress', 'completed', 'cancelled')),
+  assignee_id uuid,
+  lone_worker boolean not null,
+  needs_approval boolean not null,
+  notes text not null,
+  created_at timestamptz not null,
+  check (end_at > start_at),
+  check (status = 'cancelled' or (status = 'open') = (assignee_id is null)),
+  constraint site_is_the_agencys
+    foreign key (site_id, agency_id) references sites (id, agency_id),
+  constraint assignee_is_the_agencys
+    foreign key (assignee_id, agency_id) references users (id, agency_id),
+  constraint one_shift_at_a_time
+    exclude using gist (assignee_id with =, tstzrange(start_at, end_at) with &&)
+    where (status not in ('open', 'cancelled'))
+);
+create index on shifts (agency_id, start_at, id);
+create index on shifts (agency_id, start_at, id) where status = 'open';
+create index on shifts (assignee_id, start_at, id);
+
+-- A shift as its holder's phone may still know it, so that work done before
+-- the phone heard of a change is kept.
+create table former_assignments (
+  id bigint generated always as identity primary key,
+  shift_id uuid not null references shifts,
+  user_id uuid not null references users,
+  site_id uuid not null references sites,
+  start_at timestamptz not null,
+  end_at timestamptz not null,
+  lone_worker boolean not null
+);
+create index on former_assignments (shift_id, user_id);
+
+create function remember_assignment() returns trigger language plpgsql as $$
+begin
+  insert into former_assignments
+    (shift_id, user_id, site_id, start_at, end_at, lone_worker)
+  values
+    (old.id, old.assignee_id, old.site_id, old.start_at, old.end_at, old.lone_worker);
+  return null;
+end $$;
+
+create trigger remember_assignment after update on shifts for each row
+  when (
+    old.status = 'assigned' and (
+      new.status = 'cancelled'
+      or (old.assignee_id, old.site_id, old.start_at, old.end_at)
+        is distinct from (new.assignee_id, new.site_id, new.start_at, new.end_at)
+    )
+  )
+  execute function remember_assignment();

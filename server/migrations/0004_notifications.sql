@@ -1,0 +1,19 @@
+create table notifications (
+  id uuid primary key default gen_random_uuid(),
+  position bigint generated always as identity,
+  user_id uuid not null references users,
+  kind text not null,
+  record_id uuid not null,
+  summary text not null,
+  reason text,
+  created_at timestamptz not null,
+  read_at timestamptz
+);
+create index on notifications (user_id, position);
+
+-- Where socket.io's adapter passes events that are too large for NOTIFY.
+create table socket_io_attachments (
+  id bigserial unique,
+  created_at timestamptz default now(),
+  payload bytea
+);

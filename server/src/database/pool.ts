@@ -1,0 +1,26 @@
+import { Pool, TypeOverrides, types } from 'pg';
+import type { Logger } from '../config/logger';
+
+// Rows leave the database as the API writes them. Left to itself, pg would
+// turn a date into a local midnight, which shifts days.
+const apiTypes = new TypeOverrides();
+apiTypes.setTypeParser(types.builtins.DATE, date => date);
+apiTypes.setTypeParser(types.builtins.TIMESTAMPTZ, instant =>
+  new Date(instant).toISOString(),
+);
+
+export function createPool(url: string, size: number, log: Logger): Pool {
+  const pool = new Pool({
+    connectionString: url,
+    max: size,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    types: apiTypes,
+  });
+  // Without these listeners, a cut connection would end the process.
+  const report = (error: Error) =>
+    log.error('A database connection broke', error);
+  pool.on('error', report);
+  pool.on('connect', client => client.on('error', report));
+  return pool;
+}

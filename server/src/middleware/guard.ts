@@ -1,0 +1,32 @@
+import { ApiError } from '@rotalight/core/api/ApiError';
+import { instant } from '@rotalight/core/api/fields';
+import type { User } from '@rotalight/core/staff/user';
+import { toMs } from '@rotalight/core/time/dates';
+import type { Request } from 'express';
+import { z } from 'zod';
+import type { CallerContext, Context } from '../context';
+import { authenticate } from '../services/auth/authenticate';
+import { parseInput } from '../services/refusals';
+
+const deviceHeaders = z.object({ 'x-device-time': instant.optional() });
+
+/** Lets a call through when it comes from an active user in one of the roles. */
+export async function guard(
+  context: Context,
+  request: Request,
+  roles: User['role'][],
+): Promise<CallerContext> {
+  // Read before any waiting, or a slow database would look like a slow phone.
+  const receivedAt = context.clock.now();
+
+  const token = request.headers.authorization?.replace(/^Bearer /i, '');
+  const caller = await authenticate(context, token);
+  if (!roles.includes(caller.role)) {
+    const message = 'This call is not for your role.';
+    throw new ApiError(403, { code: 'forbidden', message });
+  }
+
+  const sentAt = parseInput(deviceHeaders, request.headers)['x-device-time'];
+  const clockAheadMs = sentAt ? toMs(sentAt) - receivedAt.getTime() : 0;
+  return { ...context, caller, clockAheadMs };
+}

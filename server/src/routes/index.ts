@@ -1,0 +1,17 @@
+import { agencyRoutes } from './agency';
+import { attendanceRoutes } from './attendance';
+import { authRoutes } from './auth';
+import { healthRoutes } from './health';
+import { shiftRoutes } from './shifts';
+import { siteRoutes } from './sites';
+import { staffRoutes } from './staff';
+
+export const routes = [
+  ...shiftRoutes,
+  ...attendanceRoutes,
+  ...healthRoutes,
+  ...authRoutes,
+  ...agencyRoutes,
+  ...siteRoutes,
+  ...staffRoutes,
+];

@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { anAgency, aWorker } from '@rotalight/dev/testing/builders';
+import { useTestServer } from '@rotalight/dev/testing/useTestServer';
+
+const server = useTestServer();
+
+test('labels merge with those set before', async () => {
+  const { coordinator } = await anAgency(server, {
+    labels: { schedule: 'Rota' },
+  });
+  const { body } = await coordinator.patch('/admin/config', {
+    labels: { timesheets: 'Hours' },
+  });
+  assert.deepEqual(body.config.labels, {
+    schedule: 'Rota',
+    timesheets: 'Hours',
+  });
+});
+
+test('a list replaces the one before', async () => {
+  const { coordinator } = await anAgency(server);
+  const { body } = await coordinator.patch('/admin/config', {
+    menu: ['schedule', 'home'],
+  });
+  assert.deepEqual(body.config.menu, ['schedule', 'home']);
+});
+
+test('a label with a bad placeholder is refused by name', async () => {
+  const { coordinator } = await anAgency(server);
+  const { body } = await coordinator.patch('/admin/config', {
+    labels: { schedule: '{{oops}}' },
+  });
+  assert.deepEqual(Object.keys(body.fields), ['labels.schedule']);
+});
+
+test('one agency’s labels never reach another', async () => {
+  const worker = await aWorker(await anAgency(server));
+  await anAgency(server, { labels: { schedule: 'Rota' } });
+  assert.deepEqual((await worker.get('/config')).body.config.labels, {});
+});
+
+test('staff are not given the alert addresses', async () => {
+  const agency = await anAgency(server, { alertEmails: ['duty@example.com'] });
+  const worker = await aWorker(agency);
+  assert.deepEqual((await worker.get('/config')).body.config.alertEmails, []);
+});

@@ -1,0 +1,82 @@
+import {
+  isInCheckInWindow,
+  judgePosition,
+} from '@rotalight/core/attendance/checkIn';
+import type { CheckIn } from '@rotalight/core/attendance/schemas';
+import { correctDeviceTime } from '@rotalight/core/time/deviceTime';
+import type { CallerContext } from '../../context';
+import { brokenRule, idTaken, notFound } from '../refusals';
+import {
+  insertAttendance,
+  selectAssignments,
+  selectAttendance,
+  type Assignment,
+} from './queries';
+
+/**
+ * The phone may not have heard that the shift was moved or taken away, so the
+ * check-in stands if it fits any assignment that the worker has had.
+ */
+function fittingAssignment(
+  assignments: Assignment[],
+  write: CheckIn,
+  at: Date,
+) {
+  const inTime = assignments.filter(each => isInCheckInWindow(each, at));
+  const onSite = inTime.find(each => judgePosition(each, write).insideFence);
+  return onSite ?? (write.outsideReason ? inTime[0] : undefined);
+}
+
+function whyNoneFits(assignments: Assignment[], at: Date) {
+  if (assignments.length === 0) return notFound('shift');
+  return assignments.some(each => isInCheckInWindow(each, at))
+    ? brokenRule(
+        'reason_required',
+        'A check-in from outside the site needs a reason.',
+      )
+    : brokenRule(
+        'outside_window',
+        'Check in from 30 minutes before the start until the end.',
+      );
+}
+
+export async function checkIn(
+  { db, clock, caller, clockAheadMs }: CallerContext,
+  write: CheckIn,
+) {
+  const now = clock.now();
+  const { at, isClockWrong } = correctDeviceTime(write.at, clockAheadMs, now);
+  const assignments = await selectAssignments(db, caller.userId, write.shiftId);
+  const assignment = fittingAssignment(assignments, write, at);
+
+  if (assignment) {
+    const { insideFence, flags } = judgePosition(assignment, write);
+    if (isClockWrong) flags.push('clock');
+    if (!assignment.isCurrent) flags.push('shift_changed');
+
+    const added = await insertAttendance(
+      db,
+      {
+        id: write.id,
+        shiftId: write.shiftId,
+        userId: caller.userId,
+        checkInAt: at.toISOString(),
+        checkInDeviceAt: write.at,
+        checkInLat: write.lat,
+        checkInLng: write.lng,
+        accuracyM: write.accuracyM,
+        insideFence,
+        outsideReason: write.outsideReason || null,
+        flags,
+        welfareIntervalMin: assignment.welfareIntervalMin,
+      },
+      now,
+    );
+    if (added) return added;
+  }
+
+  // A repeat gets the first check-in, whatever is wrong with the repeat.
+  const first = await selectAttendance(db, caller.userId, write.shiftId);
+  if (first) return first;
+  throw assignment ? idTaken() : whyNoneFits(assignments, at);
+}

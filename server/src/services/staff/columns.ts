@@ -1,0 +1,6 @@
+import sql from 'sql-template-tag';
+
+export const userColumns = sql`
+  users.id, users.agency_id as "agencyId", users.role, users.email, users.phone,
+  users.first_name as "firstName", users.last_name as "lastName",
+  users.employment_type as "employmentType", users.status`;

@@ -1,0 +1,48 @@
+import type { ServerEvents } from '@rotalight/core/live/events';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Pool } from 'pg';
+import { Server } from 'socket.io';
+import type { Logger } from '../config/logger';
+import type { Caller } from '../context';
+
+export type SocketServer = Server<
+  object,
+  ServerEvents,
+  object,
+  { caller: Caller }
+>;
+
+export function createSocketServer(pool: Pool, log: Logger): SocketServer {
+  return new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    adapter: createAdapter(pool, {
+      errorHandler: error =>
+        log.error('An event did not reach the other servers', error),
+    }),
+  });
+}
+
+export function roomsOf(caller: Caller): string[] {
+  return [
+    `user:${caller.userId}`,
+    `session:${caller.sessionId}`,
+    `${caller.role}:${caller.agencyId}`,
+  ];
+}
+
+export type Live = ReturnType<typeof createLive>;
+
+/** The audiences that an event can have, across every server. */
+export function createLive(io: SocketServer) {
+  return {
+    user: (userId: string) => io.to(`user:${userId}`),
+    session: (sessionId: string) => io.to(`session:${sessionId}`),
+    staff: (agencyId: string) => io.to(`staff:${agencyId}`),
+    coordinators: (agencyId: string) => io.to(`coordinator:${agencyId}`),
+    userAndCoordinators: (userId: string, agencyId: string) =>
+      io.to([`user:${userId}`, `coordinator:${agencyId}`]),
+    everyone: (agencyId: string) =>
+      io.to([`staff:${agencyId}`, `coordinator:${agencyId}`]),
+  };
+}

@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Pool } from 'pg';
+import { buildApp } from './app';
+import type { Context } from './context';
+import { createDatabase } from './database/database';
+import { startMailQueue } from './jobs/mailQueue';
+import { acceptSockets } from './sockets/acceptSockets';
+import { createLive, createSocketServer } from './sockets/live';
+
+type Parts = Omit<Context, 'db' | 'mailQueue' | 'live'> & { pool: Pool };
+
+/** Starts the API, its sockets and its jobs on the parts that it is handed. */
+export async function startServer({ pool, ...parts }: Parts) {
+  const mailQueue = await startMailQueue(pool, parts.mailer, parts.log);
+  const io = createSocketServer(pool, parts.log);
+  const context: Context = {
+    ...parts,
+    db: createDatabase(pool),
+    mailQueue,
+    live: createLive(io),
+  };
+
+  const http = createServer(buildApp(context));
+  io.attach(http);
+  const sockets = acceptSockets(io, context);
+  await once(http.listen(parts.settings.PORT), 'listening');
+
+  return {
+    port: (http.address() as AddressInfo).port,
+    /** Lets running calls and mails finish. */
+    async stop() {
+      sockets.stop();
+      await io.close();
+      await mailQueue.stop();
+    },
+  };
+}
