@@ -81,6 +81,7 @@ function checkBundle(platform) {
     '--minify=false',
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${bundle}.map`,
+    `--assets-dest=${output}`,
   );
 
   const { sources } = JSON.parse(fs.readFileSync(`${bundle}.map`, 'utf8'));
