@@ -49,7 +49,14 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.strict],
-    rules: { '@typescript-eslint/consistent-type-imports': 'error' },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      // React Navigation is told its screens' types this way.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+    },
   },
   {
     files: ['*/src/**/*.{ts,tsx}'],
@@ -60,7 +67,7 @@ export default defineConfig(
   {
     files: ['**/*.{js,mjs}'],
     languageOptions: {
-      globals: globals.node,
+      globals: { ...globals.node, ...globals.jest },
       parserOptions: { ecmaFeatures: { jsx: true } },
     },
   },

@@ -36,13 +36,6 @@ async function administer(statement: string, values?: string[]) {
   }
 }
 
-export async function databaseExists(name: string): Promise<boolean> {
-  const found = await administer('select from pg_database where datname = $1', [
-    name,
-  ]);
-  return found.rowCount === 1;
-}
-
 export async function createDatabase(name: string, template = 'template0') {
   await administer(
     `create database ${escapeIdentifier(name)} template ${escapeIdentifier(template)} encoding 'UTF8'`,
@@ -51,4 +44,11 @@ export async function createDatabase(name: string, template = 'template0') {
 
 export async function dropDatabase(name: string) {
   await administer(`drop database if exists ${escapeIdentifier(name)}`);
+}
+
+export async function ensureDevDatabase() {
+  const found = await administer('select from pg_database where datname = $1', [
+    devDatabase,
+  ]);
+  if (found.rowCount === 0) await createDatabase(devDatabase);
 }

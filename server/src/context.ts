@@ -1,4 +1,5 @@
 import type { User } from '@rotalight/core/staff/user';
+import type { FileStore } from './config/fileStore';
 import type { Logger } from './config/logger';
 import type { Mailer } from './config/mailer';
 import type { Settings } from './config/settings';
@@ -12,6 +13,7 @@ export type Context = {
   clock: { now(): Date };
   log: Logger;
   db: Database;
+  files: FileStore;
   mailer: Mailer;
   mailQueue: MailQueue;
   live: Live;

@@ -1,4 +1,5 @@
 import { runCommand } from './commands/runCommand';
+import { openFileStore } from './config/fileStore';
 import { createLogger } from './config/logger';
 import { createMailer } from './config/mailer';
 import { readSettings } from './config/settings';
@@ -10,9 +11,17 @@ runCommand(async () => {
   const log = createLogger();
   const pool = createPool(settings.DATABASE_URL, settings.POOL_SIZE, log);
   const mailer = createMailer(settings);
+  const files = await openFileStore(settings.FILES_DIR);
   const clock = { now: () => new Date() };
 
-  const server = await startServer({ settings, log, pool, mailer, clock });
+  const server = await startServer({
+    settings,
+    log,
+    pool,
+    mailer,
+    files,
+    clock,
+  });
   log.info(`Listening on port ${server.port}`);
 
   await new Promise(stopAsked => {

@@ -13,18 +13,23 @@ export class ApiError extends Error {
   constructor(
     readonly status: number,
     readonly body: ApiErrorBody,
+    cause?: unknown,
   ) {
-    super(body.message);
+    super(body.message, { cause });
   }
 }
 
 const NO_ANSWER = 0;
 
-export function unreachable(): ApiError {
-  return new ApiError(NO_ANSWER, {
-    code: 'unreachable',
-    message: 'The server could not be reached.',
-  });
+export function unreachable(cause?: unknown): ApiError {
+  return new ApiError(
+    NO_ANSWER,
+    {
+      code: 'unreachable',
+      message: 'The server could not be reached.',
+    },
+    cause,
+  );
 }
 
 export function hasCode(error: unknown, code: string): error is ApiError {

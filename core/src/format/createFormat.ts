@@ -9,10 +9,13 @@ const dateStyles = {
   short: { weekday: 'short', day: 'numeric', month: 'short' },
   /** 15 January 2027 */
   withYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  /** 15 Jan 2027 */
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
   /** 15 Jan */
   dayMonth: { day: 'numeric', month: 'short' },
   /** January 2027 */
   month: { month: 'long', year: 'numeric' },
+  monthName: { month: 'short' },
   weekday: { weekday: 'short' },
   weekdayLetter: { weekday: 'narrow' },
   day: { day: 'numeric' },

@@ -1,5 +1,6 @@
 import { attendanceLabels } from './areas/attendance';
 import { commonLabels } from './areas/common';
+import { fileLabels } from './areas/files';
 import { homeLabels } from './areas/home';
 import { notificationLabels } from './areas/notifications';
 import { scheduleLabels } from './areas/schedule';
@@ -13,6 +14,7 @@ export const defaultLabels = {
   ...commonLabels,
   ...signInLabels,
   ...homeLabels,
+  ...fileLabels,
   ...shiftLabels,
   ...scheduleLabels,
   ...attendanceLabels,

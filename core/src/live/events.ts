@@ -5,3 +5,6 @@ export type ServerEvents = {
   'config.changed': () => void;
   'notification.new': (notification: Notification) => void;
 };
+
+/** What a client emits. */
+export type ClientEvents = Record<string, never>;

@@ -20,4 +20,4 @@ export type ServerControls = {
   stop(): Promise<void>;
 };
 
-export type TestServer = ServerControls & { url: string };
+export type TestServer = ServerControls & { url: string; filesFolder: string };

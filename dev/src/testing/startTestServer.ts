@@ -1,4 +1,8 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { addMinutes } from '@rotalight/core/time/dates';
+import { openFileStore } from '@rotalight/server/config/fileStore';
 import type { Mail, Mailer } from '@rotalight/server/config/mailer';
 import { readSettings } from '@rotalight/server/config/settings';
 import { createDatabase } from '@rotalight/server/database/database';
@@ -45,10 +49,13 @@ export async function startTestServer(): Promise<TestServer> {
   const database = await createTestDatabase();
   const pool = createPool(databaseUrl(database), POOL_SIZE, log);
   const settings = readSettings({ ...devEnvironment, PORT: '0' });
+  const filesFolder = await mkdtemp(path.join(tmpdir(), 'rotalight-'));
+  const files = await openFileStore(filesFolder);
   const start = () =>
     startServer({
       settings,
       pool,
+      files,
       mailer,
       log,
       clock: { now: () => state.now },
@@ -63,6 +70,7 @@ export async function startTestServer(): Promise<TestServer> {
 
   return {
     url: `http://127.0.0.1:${first.port}`,
+    filesFolder,
     setTime: instant => change({ now: new Date(instant) }),
     passMinutes: minutes => change({ now: addMinutes(state.now, minutes) }),
     setMailDown: isMailDown => change({ isMailDown }),
@@ -84,6 +92,7 @@ export async function startTestServer(): Promise<TestServer> {
       await first.stop();
       await pool.end();
       await dropDatabase(database);
+      await rm(filesFolder, { recursive: true });
     },
   };
 }

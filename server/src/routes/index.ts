@@ -1,6 +1,7 @@
 import { agencyRoutes } from './agency';
 import { attendanceRoutes } from './attendance';
 import { authRoutes } from './auth';
+import { fileRoutes } from './files';
 import { healthRoutes } from './health';
 import { shiftRoutes } from './shifts';
 import { siteRoutes } from './sites';
@@ -12,6 +13,7 @@ export const routes = [
   ...healthRoutes,
   ...authRoutes,
   ...agencyRoutes,
+  ...fileRoutes,
   ...siteRoutes,
   ...staffRoutes,
 ];

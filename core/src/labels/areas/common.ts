@@ -1,4 +1,5 @@
 export const commonLabels = {
+  menu: 'Menu',
   'action.back': 'Back',
   'action.cancel': 'Cancel',
   'action.clear': 'Clear {{field}}',
@@ -19,7 +20,8 @@ export const commonLabels = {
   'state.loading': 'Loading',
   'state.offline': 'Offline. Showing what is saved on this phone.',
   'state.offlineWaiting': 'Offline. {{n}} to send when you reconnect.',
-  'state.waiting': '{{n}} waiting to be sent.',
+  'state.queued': 'Queued',
+  'state.refused': 'Not accepted',
 
   'unit.hours': '{{hours}} h',
   'unit.minutes': '{{minutes}} min',

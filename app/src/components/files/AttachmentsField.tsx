@@ -1,0 +1,65 @@
+import { useController, type FieldValues } from 'react-hook-form';
+import Paperclip from 'react-native-feather/icons/Paperclip';
+import X from 'react-native-feather/icons/X';
+import { usePickAttachment } from '../../hooks/useFiles';
+import { useLabels } from '../../hooks/useLabels';
+import type { Attachment } from '../../services/files/attachments';
+import { colors } from '../../styles/tokens';
+import { Button } from '../ui/Button';
+import { FieldFrame, type FieldProps } from '../ui/FieldFrame';
+import { IconButton } from '../ui/IconButton';
+import { FileRow } from './FileRow';
+
+type Props<Values extends FieldValues, Output> = FieldProps<
+  Values,
+  Output,
+  Attachment[]
+> & { most?: number };
+
+/** The one way to attach files to a form: camera, library or PDF. */
+export function AttachmentsField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  most = 1,
+}: Props<Values, Output>) {
+  const t = useLabels();
+  const pick = usePickAttachment();
+  const { field, fieldState } = useController({ control, name });
+  const attachments: Attachment[] = field.value ?? [];
+
+  async function add() {
+    const picked = await pick();
+    if (picked) field.onChange([...attachments, picked]);
+  }
+
+  return (
+    <FieldFrame label={label} error={fieldState.error?.message}>
+      {attachments.map(file => (
+        <FileRow
+          key={file.id}
+          file={file}
+          name={file.name}
+          trailing={
+            <IconButton
+              icon={X}
+              color={colors.muted}
+              label={t('file.remove', { name: file.name })}
+              onPress={() =>
+                field.onChange(attachments.filter(other => other !== file))
+              }
+            />
+          }
+        />
+      ))}
+      {attachments.length < most && (
+        <Button
+          look="soft"
+          icon={Paperclip}
+          label={t('file.add')}
+          onPress={add}
+        />
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Shift } from '@rotalight/core/shifts/schemas';
+import { Card } from '../ui/Card';
+import { ShiftStatusPill } from './ShiftStatusPill';
+import { ShiftSummary } from './ShiftSummary';
+
+/** One of the worker's own shifts. */
+export function ShiftCard({ shift }: { shift: Shift }) {
+  const navigation = useNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}>
+      <ShiftSummary
+        shift={shift}
+        trailing={<ShiftStatusPill shift={shift} />}
+      />
+    </Card>
+  );
+}

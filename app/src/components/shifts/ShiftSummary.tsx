@@ -1,0 +1,30 @@
+import type { Shift } from '@rotalight/core/shifts/schemas';
+import { wallClock } from '@rotalight/core/time/zone';
+import type { ReactNode } from 'react';
+import { useFormat } from '../../hooks/useAgency';
+import { DateTile } from '../ui/DateTile';
+import { Summary } from '../ui/Summary';
+import { Text } from '../ui/Text';
+
+type Props = {
+  shift: Pick<Shift, 'role' | 'startAt' | 'endAt'> & {
+    site: Pick<Shift['site'], 'name' | 'timeZone'>;
+  };
+  trailing: ReactNode;
+};
+
+/** What, where and when, in the site's time. */
+export function ShiftSummary({ shift, trailing }: Props) {
+  const format = useFormat();
+  const { name, timeZone } = shift.site;
+  return (
+    <Summary
+      leading={<DateTile date={wallClock(shift.startAt, timeZone).date} />}
+      title={shift.role}
+      detail={name}
+      trailing={trailing}
+    >
+      <Text variant="small">{format.times(shift, timeZone)}</Text>
+    </Summary>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../styles/tokens';
+import { Row } from './layout';
+import { Text } from './Text';
+
+/** `children` sit at the far end of its line. */
+export function SectionTitle({
+  title,
+  children,
+}: {
+  title: string;
+  children?: ReactNode;
+}) {
+  return (
+    <Row style={styles.row}>
+      <Text variant="bodyStrong" role="heading">
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: space.xxxl, justifyContent: 'space-between' },
+});

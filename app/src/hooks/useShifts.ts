@@ -1,0 +1,89 @@
+import { hasCode } from '@rotalight/core/api/ApiError';
+import type { Shift, ShiftDetail } from '@rotalight/core/shifts/schemas';
+import { addDays } from '@rotalight/core/time/dates';
+import { wallClock } from '@rotalight/core/time/zone';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { withQueuedAttendance } from '../services/attendance/withQueuedAttendance';
+import { changePages, findInPages } from '../services/pagedCache';
+import { changeMyShifts, shiftKeys } from '../services/shifts/shiftCache';
+import { useAccount } from './useAccount';
+import { useAgency } from './useAgency';
+import { useOutbox } from './useOutbox';
+import { usePagedQuery } from './usePagedQuery';
+import { useDevice } from './useServices';
+
+const RECENT_DAYS = 42;
+
+/**
+ * The worker's recent and coming shifts, whole, so that each opens offline.
+ * Whatever is waiting in the outbox shows as done.
+ */
+export function useMyShifts() {
+  const { api, userId } = useAccount();
+  const { system } = useDevice();
+  const { welfareIntervalMin } = useAgency().config;
+  const writes = useOutbox();
+
+  return useQuery({
+    queryKey: shiftKeys.mine,
+    queryFn() {
+      const from = addDays(wallClock(system.now(), 'UTC').date, -RECENT_DAYS);
+      return api.getAll<ShiftDetail>('/shifts', { scope: 'mine', from });
+    },
+    select: useCallback(
+      (shifts: ShiftDetail[]) =>
+        shifts.map(shift =>
+          withQueuedAttendance(shift, writes, { userId, welfareIntervalMin }),
+        ),
+      [writes, userId, welfareIntervalMin],
+    ),
+  });
+}
+
+export function useOpenShifts() {
+  return usePagedQuery<Shift>(shiftKeys.open, '/shifts', { scope: 'open' });
+}
+
+/** Any shift: one of the worker's own, or else fetched, from its list's row on. */
+export function useShift(shiftId: string) {
+  const { api, queryClient } = useAccount();
+  const myShifts = useMyShifts();
+  const own = myShifts.data?.find(shift => shift.id === shiftId);
+
+  const fetched = useQuery({
+    queryKey: shiftKeys.detail(shiftId),
+    queryFn: () => api.get<ShiftDetail>(`/shifts/${shiftId}`),
+    enabled: !own,
+  });
+  if (own) return { data: own, error: null, refetch: myShifts.refetch };
+
+  const { error, refetch } = fetched;
+  if (hasCode(error, 'not_found')) return { data: undefined, error, refetch };
+
+  const row = findInPages<Shift>(queryClient, shiftKeys.open, shiftId);
+  const data =
+    fetched.data ?? (row && { ...row, checkpoints: [], attendance: null });
+  return { data, error, refetch };
+}
+
+export function useAcceptShift() {
+  const { api, queryClient } = useAccount();
+
+  return async (shiftId: string) => {
+    const isOther = (shift: Shift) => shift.id !== shiftId;
+    const removeRow = () =>
+      changePages<Shift>(queryClient, shiftKeys.open, shifts =>
+        shifts.filter(isOther),
+      );
+    try {
+      const taken = await api.post<ShiftDetail>(`/shifts/${shiftId}/accept`);
+      removeRow();
+      changeMyShifts(queryClient, shifts => [...shifts.filter(isOther), taken]);
+      return taken;
+    } catch (error) {
+      if (hasCode(error, 'shift_taken')) removeRow();
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,45 @@
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  type StaticParamList,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { attendanceScreens } from '../screens/attendance';
+import { FileScreen } from '../screens/files/FileScreen';
+import { shiftScreens } from '../screens/shifts';
+import { colors } from '../styles/tokens';
+import { MenuDrawer } from './MenuDrawer';
+import { navigationRef } from './navigationRef';
+
+const Stack = createStackNavigator({
+  screenOptions: { headerShown: false, cardStyle: { flex: 1 } },
+  screens: {
+    Main: MenuDrawer,
+    File: FileScreen,
+    ...shiftScreens,
+    ...attendanceScreens,
+  },
+});
+
+/** Each screen's params, read from its props. They type every `navigate`. */
+export type StackParams = StaticParamList<typeof Stack>;
+type RootStack = typeof Stack;
+
+declare module '@react-navigation/native' {
+  interface RootNavigator extends RootStack {}
+}
+
+const Navigation = createStaticNavigation(Stack);
+
+const theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.white,
+  },
+};
+
+export function AppNavigation() {
+  return <Navigation ref={navigationRef} theme={theme} />;
+}

@@ -1,0 +1,3 @@
+import { CheckInScreen } from './CheckInScreen';
+
+export const attendanceScreens = { CheckIn: CheckInScreen };

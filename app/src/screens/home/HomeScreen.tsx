@@ -1,0 +1,40 @@
+import type { ShiftDetail } from '@rotalight/core/shifts/schemas';
+import { CurrentShiftCard } from '../../components/attendance/CurrentShiftCard';
+import { ComingUp } from '../../components/home/ComingUp';
+import { NoShifts } from '../../components/home/NoShifts';
+import { Screen } from '../../components/shell/Screen';
+import { Loaded } from '../../components/ui/Loaded';
+import { Logo } from '../../components/ui/Logo';
+import { Scroll } from '../../components/ui/Scroll';
+import { useAccount } from '../../hooks/useAccount';
+import { useLabels } from '../../hooks/useLabels';
+import { useNow } from '../../hooks/useNow';
+import { useMyShifts } from '../../hooks/useShifts';
+import { isRunning, isUpcoming } from '../../services/shifts/shiftState';
+import { size } from '../../styles/tokens';
+
+function Today({ shifts }: { shifts: ShiftDetail[] }) {
+  const { queryClient } = useAccount();
+  const now = useNow();
+  const upcoming = shifts.filter(shift => isUpcoming(shift, now));
+  const current =
+    shifts.find(isRunning) ??
+    upcoming.find(shift => shift.status === 'assigned');
+
+  return (
+    <Scroll onRefresh={() => queryClient.invalidateQueries()}>
+      {current ? <CurrentShiftCard shift={current} /> : <NoShifts />}
+      <ComingUp shifts={upcoming.filter(shift => shift !== current)} />
+    </Scroll>
+  );
+}
+
+export function HomeScreen() {
+  const t = useLabels();
+  const myShifts = useMyShifts();
+  return (
+    <Screen title={t('appName')} mark={<Logo size={size.iconLarge} />}>
+      <Loaded query={myShifts}>{shifts => <Today shifts={shifts} />}</Loaded>
+    </Screen>
+  );
+}

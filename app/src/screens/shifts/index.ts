@@ -1,0 +1,3 @@
+import { ShiftScreen } from './ShiftScreen';
+
+export const shiftScreens = { Shift: ShiftScreen };

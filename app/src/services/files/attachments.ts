@@ -1,0 +1,60 @@
+import { fileExtensions, type Mime } from '@rotalight/core/files/rules';
+import { v4 as uuid } from 'uuid';
+import type { Files } from '../../device/types';
+import type { Api } from '../api';
+import { blameFullStorage } from '../problem';
+
+/** A file on a form. Its id is the one that it will have on the server. */
+export type Attachment = { id: string; name: string; mime: Mime; uri: string };
+
+/** A copy that outlives the app, and belongs to one write or draft. */
+export type KeptAttachment = Omit<Attachment, 'uri'> & { path: string };
+
+export function keepAttachments(
+  files: Files,
+  holderId: string,
+  attachments: Attachment[],
+): Promise<KeptAttachment[]> {
+  const copies = attachments.map(async ({ uri, ...attachment }) => {
+    const fileName = `${holderId}-${attachment.id}.${fileExtensions[attachment.mime]}`;
+    return { ...attachment, path: await files.keep(uri, fileName) };
+  });
+  return Promise.all(copies).catch(blameFullStorage);
+}
+
+/** Puts a kept file back on a form. */
+export function reopenAttachment(
+  files: Files,
+  { path, ...attachment }: KeptAttachment,
+): Attachment {
+  return { ...attachment, uri: files.uriOf(path) };
+}
+
+export async function removeAttachments(files: Files, kept: KeptAttachment[]) {
+  await Promise.all(kept.map(({ path }) => files.remove(path)));
+}
+
+export async function uploadKept(
+  api: Api,
+  files: Files,
+  { id, path, mime }: KeptAttachment,
+) {
+  const form = new FormData();
+  form.append('id', id);
+  form.append('file', files.toFormPart(path, mime) as Blob);
+  await api.upload('/files', form);
+}
+
+/** For a form that needs a connection, and so doesn't use the outbox. */
+export async function uploadNow(
+  api: Api,
+  files: Files,
+  attachments: Attachment[],
+) {
+  const kept = await keepAttachments(files, uuid(), attachments);
+  try {
+    for (const each of kept) await uploadKept(api, files, each);
+  } finally {
+    await removeAttachments(files, kept);
+  }
+}

@@ -1,0 +1,12 @@
+import type { Lane } from './WriteKind';
+import { writeKinds, type Write } from './writeKinds';
+
+/**
+ * The write that a lane should send now. Each lane keeps its order. Paperwork
+ * also waits for whatever came before it; the other two wait for nothing.
+ */
+export function nextInLane(writes: Write[], lane: Lane): Write | undefined {
+  const waiting = writes.filter(write => !write.refusal);
+  const next = waiting.find(write => writeKinds[write.kind].lane === lane);
+  return lane === 'paperwork' && next !== waiting[0] ? undefined : next;
+}

@@ -1,0 +1,129 @@
+import { isRefusal } from '@rotalight/core/api/ApiError';
+import type { QueuedWrite } from '@rotalight/core/api/fields';
+import { SECOND_MS } from '@rotalight/core/time/dates';
+import { v4 as uuid } from 'uuid';
+import type { Device } from '../../device/types';
+import { outboxLoaded, writeRemoved, writeSaved } from '../../store/outbox';
+import type { Store } from '../../store/store';
+import { oneAtATime } from '../../utils/oneAtATime';
+import type { Cache } from '../cache';
+import {
+  keepAttachments,
+  uploadKept,
+  type Attachment,
+} from '../files/attachments';
+import { blameFullStorage } from '../problem';
+import { retrying } from '../retrying';
+import { nextInLane } from './lanes';
+import { outboxDisk } from './outboxDisk';
+import type { Lane, Sender } from './WriteKind';
+import { writeKinds, type Kind, type Write } from './writeKinds';
+
+type Parts = Omit<Sender, 'queryClient'> & {
+  device: Device;
+  store: Store;
+  userId: string;
+  cache: Cache;
+};
+
+function sendBody<K extends Kind>(sender: Sender, write: Write<K>) {
+  return writeKinds[write.kind].send(sender, write.body);
+}
+
+/** One user's writes, kept on the phone until the server has them. */
+export async function openOutbox({
+  device,
+  store,
+  userId,
+  cache,
+  api,
+  socket,
+}: Parts) {
+  const { files, system, crashReporter } = device;
+  const disk = outboxDisk(device, userId);
+  const writes = () => store.getState().outbox;
+
+  store.dispatch(outboxLoaded(await disk.readAll()));
+  let lastPosition = writes().at(-1)?.position ?? 0;
+  let isOpen = true;
+
+  async function discard(write: Write) {
+    // Were it to stay on disk, the server would only be sent a repeat.
+    await disk.remove(write).catch(crashReporter.report);
+    store.dispatch(writeRemoved(write.body.id));
+  }
+
+  async function deliver(write: Write) {
+    try {
+      for (const kept of write.attachments) await uploadKept(api, files, kept);
+      await sendBody({ api, socket, queryClient: cache.queryClient }, write);
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      const refused = { ...write, refusal: error.body };
+      await disk.save(refused).catch(crashReporter.report);
+      if (isOpen) store.dispatch(writeSaved(refused));
+      return;
+    }
+    await cache.saved();
+    if (isOpen) await discard(write);
+  }
+
+  function createLane(lane: Lane, longestWaitMs: number) {
+    async function drain() {
+      let write: Write | undefined;
+      while (isOpen && (write = nextInLane(writes(), lane))) {
+        await deliver(write);
+        if (lane !== 'paperwork') lanes.paperwork.runNow();
+      }
+    }
+    return {
+      ...retrying(drain, longestWaitMs, crashReporter),
+      inTurn: oneAtATime(),
+    };
+  }
+  const lanes = {
+    help: createLane('help', 3 * SECOND_MS),
+    safety: createLane('safety', 15 * SECOND_MS),
+    paperwork: createLane('paperwork', 60 * SECOND_MS),
+  };
+
+  return {
+    /** Stamps a write, and resolves once it and its files are on disk. */
+    add<K extends Kind>(
+      kind: K,
+      fields: Omit<Write<K>['body'], keyof QueuedWrite>,
+      picked: Attachment[] = [],
+    ) {
+      const { lane } = writeKinds[kind];
+      const stamp: QueuedWrite = { id: uuid(), at: system.now().toISOString() };
+      const position = ++lastPosition;
+
+      return lanes[lane].inTurn(async () => {
+        const attachments = await keepAttachments(files, stamp.id, picked);
+        const body: QueuedWrite = { ...fields, ...stamp };
+        const write = {
+          format: 1,
+          kind,
+          position,
+          body,
+          attachments,
+          refusal: null,
+        } as Write;
+        // A call for help goes out even when the phone can't store it.
+        await disk
+          .save(write)
+          .catch(lane === 'help' ? crashReporter.report : blameFullStorage);
+
+        if (isOpen) store.dispatch(writeSaved(write));
+        lanes[lane].runNow();
+        return stamp;
+      });
+    },
+    discard,
+    sendNow: () => Object.values(lanes).forEach(lane => lane.runNow()),
+    close() {
+      isOpen = false;
+      Object.values(lanes).forEach(lane => lane.stop());
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import { runCommand } from '@rotalight/server/commands/runCommand';
+import { ensureDevDatabase } from './databases';
+
+// Runs before the watchers start, because they would outlive this failure.
+runCommand(ensureDevDatabase);

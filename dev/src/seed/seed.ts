@@ -1,0 +1,28 @@
+import sql from 'sql-template-tag';
+import type { Backstage } from '../backstage';
+import { seedAgency } from './agency';
+import { gatherCast } from './cast';
+import { ensureShiftNow } from './shiftNow';
+import { seedShifts } from './shifts';
+
+/** Fills an empty database, relative to today. One with data keeps it. */
+export async function seed(backstage: Backstage) {
+  const isEmpty = (await backstage.db.run(sql`select from agencies`)) === 0;
+  if (isEmpty) await seedAgency(backstage);
+
+  const cast = await gatherCast(backstage);
+  if (isEmpty) {
+    await seedShifts(cast);
+  }
+
+  await ensureShiftNow(backstage, cast.coordinator, cast.employee, {
+    role: 'Security officer',
+    payRate: '13.80',
+    loneWorker: true,
+    notes: 'Walk the yard every two hours, and scan each checkpoint.',
+  });
+  await ensureShiftNow(backstage, cast.coordinator, cast.subcontractor, {
+    role: 'Forklift driver',
+    payRate: '18.00',
+  });
+}
