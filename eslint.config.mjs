@@ -1,9 +1,9 @@
 import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import reactNative from 'eslint-plugin-react-native';
-import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import { configs as typescript } from 'typescript-eslint';
 

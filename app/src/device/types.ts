@@ -103,7 +103,7 @@ export type Files = {
   /** Does nothing when the file has already gone. */
   remove(keptPath: string): Promise<void>;
   /** What to append to a `FormData` to upload a kept file. */
-  toFormPart(keptPath: string, mime: string): object;
+  toFormPart(keptPath: string, mime: string): Parameters<FormData['append']>[1];
   /** `uri` is null unless the status is 200. Rejects when the network fails. */
   download(
     request: DownloadRequest,

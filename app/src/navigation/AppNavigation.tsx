@@ -5,8 +5,19 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { attendanceScreens } from '../screens/attendance';
+import { chatScreens } from '../screens/chat';
+import { expenseScreens } from '../screens/expenses';
 import { FileScreen } from '../screens/files/FileScreen';
+import { newsScreens } from '../screens/news';
+import { notificationScreens } from '../screens/notifications';
+import { outboxScreens } from '../screens/outbox';
+import { payScreens } from '../screens/pay';
+import { profileScreens } from '../screens/profile';
+import { reportScreens } from '../screens/reports';
+import { safetyScreens } from '../screens/safety';
+import { scheduleScreens } from '../screens/schedule';
 import { shiftScreens } from '../screens/shifts';
+import { timesheetScreens } from '../screens/timesheets';
 import { colors } from '../styles/tokens';
 import { MenuDrawer } from './MenuDrawer';
 import { navigationRef } from './navigationRef';
@@ -18,6 +29,17 @@ const Stack = createStackNavigator({
     File: FileScreen,
     ...shiftScreens,
     ...attendanceScreens,
+    ...scheduleScreens,
+    ...safetyScreens,
+    ...timesheetScreens,
+    ...outboxScreens,
+    ...expenseScreens,
+    ...reportScreens,
+    ...chatScreens,
+    ...newsScreens,
+    ...notificationScreens,
+    ...payScreens,
+    ...profileScreens,
   },
 });
 

@@ -2,21 +2,28 @@ import type { MenuItem } from '@rotalight/core/agency/menu';
 import Calendar from 'react-native-feather/icons/Calendar';
 import Home from 'react-native-feather/icons/Home';
 import Search from 'react-native-feather/icons/Search';
-import type { Icon } from '../components/ui/Glyph';
 import { useLabels } from '../hooks/useLabels';
+import { useChatDestination } from './destinations/chat';
+import type { Destination } from './destinations/Destination';
+import { useExpensesDestination } from './destinations/expenses';
+import { useNewsDestination } from './destinations/news';
+import { usePayDestination } from './destinations/pay';
+import { useProfileDestination } from './destinations/profile';
+import { useReportsDestination } from './destinations/reports';
+import { useTimesheetsDestination } from './destinations/timesheets';
 import { openTab } from './openTab';
-
-type Destination = {
-  icon: Icon;
-  label: string;
-  count?: number;
-  open: () => void;
-};
 
 /** Where each entry of the menu and each tab leads, and what waits there. */
 export function useDestinations(): Partial<Record<MenuItem, Destination>> {
   const t = useLabels();
   return {
+    chat: useChatDestination(),
+    timesheets: useTimesheetsDestination(),
+    pay: usePayDestination(),
+    expenses: useExpensesDestination(),
+    reports: useReportsDestination(),
+    news: useNewsDestination(),
+    profile: useProfileDestination(),
     home: { icon: Home, label: t('home'), open: () => openTab('home') },
     schedule: {
       icon: Calendar,

@@ -1,3 +1,4 @@
+import { createTestDevice } from '@rotalight/dev/standIns/testDevice';
 import {
   anAssignedShift,
   aWorker,
@@ -7,7 +8,6 @@ import { eventually } from '@rotalight/dev/testing/eventually';
 import { openFromMenu, tap } from '@rotalight/dev/testing/gestures';
 import { createNetwork } from '@rotalight/dev/testing/network';
 import { aPhoneOf } from '@rotalight/dev/testing/phone';
-import { createTestDevice } from '@rotalight/dev/standIns/testDevice';
 import { useServerProcess } from '@rotalight/dev/testing/useServerProcess';
 import { screen } from '@testing-library/react-native';
 import { createServices } from './createServices';

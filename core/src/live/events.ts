@@ -1,7 +1,8 @@
 import type { Notification } from '../notifications/schemas';
+import type { SafetyEvents } from '../safety/events';
 
 /** What the server emits on the socket. */
-export type ServerEvents = {
+export type ServerEvents = SafetyEvents & {
   'config.changed': () => void;
   'notification.new': (notification: Notification) => void;
 };

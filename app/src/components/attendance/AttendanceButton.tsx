@@ -9,8 +9,8 @@ import { useAttendance } from '../../hooks/useAttendance';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLabels } from '../../hooks/useLabels';
 import { useNow } from '../../hooks/useNow';
-import { Button } from '../ui/Button';
 import { showToast } from '../../utils/showToast';
+import { Button } from '../ui/Button';
 
 type Props = { shift: ShiftDetail };
 

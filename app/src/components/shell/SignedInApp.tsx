@@ -4,6 +4,8 @@ import { useMemo } from 'react';
 import { AccountContext } from '../../hooks/useAccount';
 import { AppNavigation } from '../../navigation/AppNavigation';
 import type { Account } from '../../services/account';
+import { LiveUpdates } from '../notifications/LiveUpdates';
+import { UnsentReminder } from '../outbox/UnsentReminder';
 import { AgencyProvider } from './AgencyProvider';
 import { DialogHost } from './DialogHost';
 
@@ -22,6 +24,8 @@ export function SignedInApp({
           <DialogHost>
             <AppNavigation />
           </DialogHost>
+          <LiveUpdates />
+          <UnsentReminder />
         </AgencyProvider>
       </QueryClientProvider>
     </AccountContext>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,7 +8,6 @@ import {
 } from 'react-native';
 import { useAction, type Action } from '../../hooks/useAction';
 import { opacity } from '../../styles/tokens';
-import type { ReactNode } from 'react';
 
 type Props = Omit<PressableProps, 'onPress' | 'style' | 'children'> & {
   onPress: Action;

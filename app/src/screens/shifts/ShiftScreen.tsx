@@ -2,11 +2,13 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ShiftDetail } from '@rotalight/core/shifts/schemas';
 import { AttendanceButton } from '../../components/attendance/AttendanceButton';
 import { ShiftAttendance } from '../../components/attendance/ShiftAttendance';
+import { ReportButton } from '../../components/reports/ReportButton';
 import { Screen } from '../../components/shell/Screen';
 import { AcceptButton } from '../../components/shifts/AcceptButton';
 import { ShiftStatusPill } from '../../components/shifts/ShiftStatusPill';
 import { ShiftTags } from '../../components/shifts/ShiftTags';
 import { ShiftTerms } from '../../components/shifts/ShiftTerms';
+import { TimesheetButton } from '../../components/timesheets/TimesheetButton';
 import { Card } from '../../components/ui/Card';
 import { Footer } from '../../components/ui/Footer';
 import { Column, Row } from '../../components/ui/layout';
@@ -69,6 +71,8 @@ export function ShiftScreen({ route }: StaticScreenProps<{ shiftId: string }>) {
                   </Text>
                 </Card>
               ) : null}
+              <TimesheetButton shift={shift} />
+              <ReportButton shift={shift} />
             </Scroll>
             <MainAction shift={shift} />
           </>

@@ -41,7 +41,7 @@ export async function uploadKept(
 ) {
   const form = new FormData();
   form.append('id', id);
-  form.append('file', files.toFormPart(path, mime) as Blob);
+  form.append('file', files.toFormPart(path, mime));
   await api.upload('/files', form);
 }
 

@@ -1,10 +1,22 @@
 import type { ApiErrorBody } from '@rotalight/core/api/ApiError';
 import { attendanceWrites } from '../attendance/writes';
+import { chatWrites } from '../chat/writes';
+import { expenseWrites } from '../expenses/writes';
 import type { KeptAttachment } from '../files/attachments';
+import { reportWrites } from '../reports/writes';
+import { safetyWrites } from '../safety/writes';
+import { timesheetWrites } from '../timesheets/writes';
 import type { WriteKind } from './WriteKind';
 
 /** These names are stored on phones: never rename or remove one. */
-const kinds = { ...attendanceWrites };
+const kinds = {
+  ...attendanceWrites,
+  ...safetyWrites,
+  ...timesheetWrites,
+  ...expenseWrites,
+  ...reportWrites,
+  ...chatWrites,
+};
 
 export type Kind = keyof typeof kinds;
 type Bodies = { [K in Kind]: Parameters<(typeof kinds)[K]['send']>[1] };

@@ -1,0 +1,3 @@
+export function UnreadMessagesTile() {
+  return null;
+}

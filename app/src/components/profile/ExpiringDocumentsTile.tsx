@@ -1,0 +1,3 @@
+export function ExpiringDocumentsTile() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { ShiftDetail } from '@rotalight/core/shifts/schemas';
+
+export const ReportButton: (props: { shift: ShiftDetail }) => null = () => null;

@@ -1,0 +1,3 @@
+export function SafetyBanners() {
+  return null;
+}

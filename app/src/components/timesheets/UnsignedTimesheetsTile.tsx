@@ -1,0 +1,3 @@
+export function UnsignedTimesheetsTile() {
+  return null;
+}

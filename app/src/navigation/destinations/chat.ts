@@ -1,0 +1,5 @@
+import type { Destination } from './Destination';
+
+export function useChatDestination(): Destination | undefined {
+  return undefined;
+}

@@ -1,0 +1,5 @@
+import type { Destination } from './Destination';
+
+export function useExpensesDestination(): Destination | undefined {
+  return undefined;
+}

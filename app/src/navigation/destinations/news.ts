@@ -1,0 +1,5 @@
+import type { Destination } from './Destination';
+
+export function useNewsDestination(): Destination | undefined {
+  return undefined;
+}

@@ -1,0 +1,5 @@
+import type { Destination } from './Destination';
+
+export function usePayDestination(): Destination | undefined {
+  return undefined;
+}

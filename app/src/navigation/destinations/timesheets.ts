@@ -1,0 +1,5 @@
+import type { Destination } from './Destination';
+
+export function useTimesheetsDestination(): Destination | undefined {
+  return undefined;
+}

@@ -1,0 +1,1 @@
+export type SafetyEvents = Record<never, never>;

@@ -1,0 +1,4 @@
+import type { Cast } from './cast';
+
+export const seedRequests: (cast: Cast) => Promise<void> = () =>
+  Promise.resolve();
