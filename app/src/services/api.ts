@@ -1,8 +1,4 @@
-import {
-  ApiError,
-  apiErrorSchema,
-  unreachable,
-} from '@rotalight/core/api/ApiError';
+import { errorFromAnswer } from '@rotalight/core/api/ApiError';
 import { limits } from '@rotalight/core/api/limits';
 import type { Page } from '@rotalight/core/api/paging';
 import type { TokenKeeper } from '@rotalight/core/auth/tokenKeeper';
@@ -13,15 +9,6 @@ import type { System } from '../device/types';
 const CALL_TIMEOUT_MS = 15 * SECOND_MS;
 /** On Android a timeout covers the whole upload. */
 const UPLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
-
-/** Only our server can refuse a call. A proxy's error page is no answer. */
-function toApiError(error: unknown): unknown {
-  if (!isAxiosError(error)) return error;
-  const body = apiErrorSchema.safeParse(error.response?.data).data;
-  return body && error.response
-    ? new ApiError(error.response.status, body)
-    : unreachable();
-}
 
 export type Api = ReturnType<typeof createApi>;
 
@@ -45,7 +32,8 @@ export function createApi(
       });
       return data;
     } catch (error) {
-      throw toApiError(error);
+      if (!isAxiosError(error)) throw error;
+      throw errorFromAnswer(error.response?.status, error.response?.data);
     }
   }
 

@@ -32,6 +32,12 @@ export function unreachable(cause?: unknown): ApiError {
   );
 }
 
+/** Only our server can refuse a call. A proxy's error page is no answer. */
+export function errorFromAnswer(status: number | undefined, answer: unknown) {
+  const body = apiErrorSchema.safeParse(answer).data;
+  return status && body ? new ApiError(status, body) : unreachable();
+}
+
 export function hasCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.body.code === code;
 }

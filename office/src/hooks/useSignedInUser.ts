@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import { signedInUser, watchSignedInUser } from '../services/session';
+
+export function useSignedInUser() {
+  return useSyncExternalStore(watchSignedInUser, signedInUser);
+}

@@ -1,0 +1,3 @@
+export function UnreadChatCount() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CustomisePage() {
+  return null;
+}

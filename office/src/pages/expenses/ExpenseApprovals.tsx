@@ -1,0 +1,3 @@
+export function ExpenseApprovals() {
+  return null;
+}

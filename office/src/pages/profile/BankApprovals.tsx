@@ -1,0 +1,3 @@
+export function BankApprovals() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DocumentApprovals() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExpiringPanel() {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const WorkerProfile: (props: { userId: string }) => null = () => null;

@@ -1,0 +1,3 @@
+export const RequestApprovals: (props: {
+  kind: 'take' | 'release';
+}) => null = () => null;

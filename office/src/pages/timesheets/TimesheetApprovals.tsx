@@ -1,0 +1,3 @@
+export function TimesheetApprovals() {
+  return null;
+}
