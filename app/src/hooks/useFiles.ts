@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import Camera from 'react-native-feather/icons/Camera';
 import FileText from 'react-native-feather/icons/FileText';
 import Image from 'react-native-feather/icons/Image';
@@ -10,16 +10,20 @@ import { useLabels } from './useLabels';
 import { useDevice, useServices } from './useServices';
 
 /** A file on the server, downloaded once a launch. Its `data` is a uri. */
-export function useDownload(file: ServerFile) {
+export function useDownloadOptions(file: ServerFile) {
   const { apiUrl, device } = useServices();
   const { tokens } = useAccount();
-  return useQuery({
+  return queryOptions({
     queryKey: ['files', file.id],
     queryFn: () => downloadFile({ apiUrl, files: device.files, tokens }, file),
     staleTime: 'static',
     // The phone may empty its downloads folder while the app is closed.
     meta: { isSaved: false },
   });
+}
+
+export function useDownload(file: ServerFile) {
+  return useQuery(useDownloadOptions(file));
 }
 
 /** Asks where a file should come from, and picks it. Null when cancelled. */
