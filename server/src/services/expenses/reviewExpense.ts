@@ -1,0 +1,39 @@
+import type { Review } from '@rotalight/core/api/review';
+import type { CallerContext } from '../../context';
+import { notify } from '../notifications/notify';
+import { conflict, notFound } from '../refusals';
+import { decideExpense, selectExpense } from './queries';
+import { summariseExpense } from './summariseExpense';
+
+/** A claim is decided once. Repeating that decision changes nothing. */
+export function reviewExpense(
+  context: CallerContext,
+  expenseId: string,
+  review: Review,
+) {
+  const { agencyId } = context.caller;
+  return context.db.transaction(async tx => {
+    const isDecidedNow = await decideExpense(tx, agencyId, expenseId, review);
+    const claim = await selectExpense(tx, agencyId, expenseId);
+    if (!claim) throw notFound('expense claim');
+    if (claim.status !== review.decision) {
+      throw conflict(
+        'already_reviewed',
+        `This claim is already ${claim.status}.`,
+      );
+    }
+
+    if (isDecidedNow) {
+      await notify(context, tx, [
+        {
+          kind: `expense_${review.decision}`,
+          userId: claim.userId,
+          recordId: claim.id,
+          summarise: summariseExpense(claim),
+          reason: claim.rejectionReason,
+        },
+      ]);
+    }
+    return claim;
+  });
+}
