@@ -37,6 +37,12 @@ create table shifts (
   break_min integer not null check (break_min >= 0),
   pay_rate numeric(11, 2) not null check (pay_rate >= 0),
   rate_unit text not null check (rate_unit in ('hour', 'shift')),
+  -- Lets a rate for the whole shift be compared with hourly ones.
+  hourly_rate numeric not null generated always as (
+    case rate_unit when 'hour' then pay_rate else round(
+      pay_rate * 3600 / (extract(epoch from end_at - start_at) - break_min * 60), 2
+    ) end
+  ) stored,
   status text not null check (status in
     ('open', 'requested', 'assigned', 'inProgress', 'completed', 'cancelled')),
   assignee_id uuid,
@@ -55,8 +61,12 @@ create table shifts (
     where (status not in ('open', 'cancelled'))
 );
 create index on shifts (agency_id, start_at, id);
-create index on shifts (agency_id, start_at, id) where status = 'open';
+create index on shifts (site_id, start_at, id);
 create index on shifts (assignee_id, start_at, id);
+-- The search for open shifts: by start, or by a filter that matches few.
+create index on shifts (agency_id, start_at, id, hourly_rate) where status = 'open';
+create index on shifts (agency_id, lower(role), start_at, id) where status = 'open';
+create index on shifts (agency_id, hourly_rate, start_at) where status = 'open';
 
 -- A shift as its holder's phone may still know it, so that work done before
 -- the phone heard of a change is kept.

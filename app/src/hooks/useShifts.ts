@@ -6,7 +6,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { withQueuedAttendance } from '../services/attendance/withQueuedAttendance';
 import { changePages, findInPages } from '../services/pagedCache';
-import { changeMyShifts, shiftKeys } from '../services/shifts/shiftCache';
+import { putMyShift, shiftKeys } from '../services/shifts/shiftCache';
 import { useAccount } from './useAccount';
 import { useAgency } from './useAgency';
 import { useOutbox } from './useOutbox';
@@ -45,6 +45,15 @@ export function useOpenShifts() {
   return usePagedQuery<Shift>(shiftKeys.open, '/shifts', { scope: 'open' });
 }
 
+/** Those that the worker asked for and was refused, until each is over. */
+export function useDeclinedShifts() {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: shiftKeys.declined,
+    queryFn: () => api.getAll<ShiftDetail>('/shifts', { scope: 'declined' }),
+  });
+}
+
 /** Any shift: one of the worker's own, or else fetched, from its list's row on. */
 export function useShift(shiftId: string) {
   const { api, queryClient } = useAccount();
@@ -63,7 +72,8 @@ export function useShift(shiftId: string) {
 
   const row = findInPages<Shift>(queryClient, shiftKeys.open, shiftId);
   const data =
-    fetched.data ?? (row && { ...row, checkpoints: [], attendance: null });
+    fetched.data ??
+    (row && { ...row, checkpoints: [], attendance: null, request: null });
   return { data, error, refetch };
 }
 
@@ -71,15 +81,14 @@ export function useAcceptShift() {
   const { api, queryClient } = useAccount();
 
   return async (shiftId: string) => {
-    const isOther = (shift: Shift) => shift.id !== shiftId;
     const removeRow = () =>
       changePages<Shift>(queryClient, shiftKeys.open, shifts =>
-        shifts.filter(isOther),
+        shifts.filter(shift => shift.id !== shiftId),
       );
     try {
       const taken = await api.post<ShiftDetail>(`/shifts/${shiftId}/accept`);
       removeRow();
-      changeMyShifts(queryClient, shifts => [...shifts.filter(isOther), taken]);
+      putMyShift(queryClient, taken);
       return taken;
     } catch (error) {
       if (hasCode(error, 'shift_taken')) removeRow();

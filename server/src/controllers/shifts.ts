@@ -1,22 +1,29 @@
 import { idParams } from '@rotalight/core/api/fields';
 import { pageOf } from '@rotalight/core/api/paging';
 import {
-  newShiftSchema,
+  filterChoicesSchema,
   shiftDetailSchema,
   shiftQuerySchema,
   shiftSchema,
 } from '@rotalight/core/shifts/schemas';
 import { acceptShift } from '../services/shifts/acceptShift';
-import { createShift } from '../services/shifts/createShift';
 import { listShifts } from '../services/shifts/listShifts';
 import { readShift } from '../services/shifts/readShift';
+import { selectFilterChoices } from '../services/shifts/workerQueries';
 import { controller } from './controller';
 
 export const list = controller({
-  summary: 'Open shifts, or one’s own with their details, by start',
+  summary: 'Open shifts, or one’s own or declined ones in detail, by start',
   query: shiftQuerySchema,
   answer: pageOf(shiftDetailSchema.or(shiftSchema)),
   handle: (context, { query }) => listShifts(context, query),
+});
+
+export const listFilters = controller({
+  summary: 'The roles and hourly rates of the open shifts',
+  answer: filterChoicesSchema,
+  handle: ({ db, clock, caller }) =>
+    selectFilterChoices(db, caller.agencyId, clock.now()),
 });
 
 export const read = controller({
@@ -31,11 +38,4 @@ export const accept = controller({
   params: idParams,
   answer: shiftDetailSchema,
   handle: (context, { params }) => acceptShift(context, params.id),
-});
-
-export const create = controller({
-  summary: 'Add a shift, open or assigned. It may lie in the past.',
-  body: newShiftSchema,
-  answer: shiftSchema,
-  handle: (context, { body }) => createShift(context, body),
 });

@@ -1,21 +1,23 @@
 import type { Shift } from '@rotalight/core/shifts/schemas';
 import { useLabels } from '../../hooks/useLabels';
-import { statusOf } from '../../services/shifts/shiftState';
+import { partingOf, statusOf } from '../../services/shifts/shiftState';
 import type { Tone } from '../../styles/tokens';
 import { Pill } from '../ui/Pill';
 
-const statusTones: Record<Shift['status'], Tone> = {
+const statusTones = {
   open: 'grey',
   requested: 'amber',
   assigned: 'blue',
   inProgress: 'green',
   completed: 'grey',
   cancelled: 'red',
-};
+  declined: 'red',
+  released: 'grey',
+} satisfies Record<string, Tone>;
 
 export function ShiftStatusPill({ shift }: { shift: Shift }) {
   const t = useLabels();
-  const status = statusOf(shift);
+  const status = partingOf(shift) ?? statusOf(shift);
   return (
     <Pill tone={statusTones[status]} label={t(`shift.status.${status}`)} />
   );

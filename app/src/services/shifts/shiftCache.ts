@@ -5,6 +5,8 @@ export const shiftKeys = {
   all: ['shifts'],
   mine: ['shifts', 'mine'],
   open: ['shifts', 'open'],
+  declined: ['shifts', 'declined'],
+  filterChoices: ['shifts', 'filterChoices'],
   detail: (shiftId: string) => ['shifts', 'detail', shiftId],
 };
 
@@ -23,4 +25,11 @@ export function changeMyShifts(
   );
   // This also drops a fetch that began before the change, and would undo it.
   void queryClient.invalidateQueries({ queryKey: shiftKeys.all });
+}
+
+export function putMyShift(queryClient: QueryClient, shift: ShiftDetail) {
+  changeMyShifts(queryClient, shifts => [
+    ...shifts.filter(other => other.id !== shift.id),
+    shift,
+  ]);
 }

@@ -1,4 +1,4 @@
-import type { ShiftDetail } from '@rotalight/core/shifts/schemas';
+import type { Shift, ShiftDetail } from '@rotalight/core/shifts/schemas';
 import { toMs } from '@rotalight/core/time/dates';
 
 /** Checked in and not out, even if the agency has since cancelled the shift. */
@@ -18,4 +18,15 @@ export function statusOf(
 ) {
   if (!shift.attendance) return shift.status;
   return shift.attendance.checkOutAt ? 'completed' : 'inProgress';
+}
+
+/** How the agency's answer to a request left the worker without the shift. */
+export function partingOf({
+  assigneeId,
+  request,
+}: Shift & Partial<ShiftDetail>) {
+  if (assigneeId || !request) return null;
+  const { kind, status } = request;
+  if (kind === 'take') return status === 'rejected' ? 'declined' : null;
+  return status === 'approved' ? 'released' : null;
 }

@@ -1,23 +1,31 @@
+import { toMs } from '@rotalight/core/time/dates';
 import type { CallerContext } from '../../context';
-import { conflict, notFound } from '../refusals';
-import { explainShiftConstraints } from './constraints';
-import { lockWorker, selectShift, takeOpenShift } from './queries';
+import { conflict } from '../refusals';
+import { insertRequest } from '../requests/queries';
+import { requireAvailable } from './availability';
+import { editShift, saveShift } from './editShift';
 import { readShift } from './readShift';
 
 export async function acceptShift(context: CallerContext, shiftId: string) {
-  const { db, clock, caller } = context;
-  await db.transaction(async tx => {
-    await lockWorker(tx, caller.agencyId, caller.userId);
-    await takeOpenShift(tx, caller, shiftId, clock.now()).catch(
-      explainShiftConstraints,
-    );
-  });
+  const { userId } = context.caller;
+  const now = context.clock.now();
 
-  // Judged by who holds it now, so that the holder can repeat the call.
-  const shift = await selectShift(db, caller.agencyId, shiftId);
-  if (!shift) throw notFound('shift');
-  if (shift.assigneeId !== caller.userId || shift.status === 'cancelled') {
-    throw conflict('shift_taken', 'This shift is no longer available.');
-  }
+  await editShift(context, shiftId, async (tx, shift) => {
+    const isRepeat =
+      shift.assigneeId === userId && shift.status !== 'cancelled';
+    if (isRepeat) return;
+    if (shift.status !== 'open' || toMs(shift.endAt) <= now.getTime()) {
+      throw conflict('shift_taken', 'This shift is no longer available.');
+    }
+
+    const taken = await saveShift(tx, shift, {
+      assigneeId: userId,
+      status: shift.needsApproval ? 'requested' : 'assigned',
+    });
+    await requireAvailable(tx, taken);
+    if (shift.needsApproval) {
+      await insertRequest(tx, taken, { kind: 'take', reason: null }, now);
+    }
+  });
   return readShift(context, shiftId);
 }

@@ -1,6 +1,7 @@
 import { estimatePay } from '@rotalight/core/shifts/pay';
 import type { Shift } from '@rotalight/core/shifts/schemas';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
+import { rightToWorkLapsedBy } from '../documents/lapsed';
 import { siteJson } from '../sites/columns';
 
 /** What is the same whoever asks. Needs `shifts` joined to `sites`. */
@@ -10,6 +11,24 @@ export const shiftColumns = sql`
   shifts.break_min as "breakMin", shifts.pay_rate as "payRate",
   shifts.rate_unit as "rateUnit", shifts.lone_worker as "loneWorker",
   shifts.needs_approval as "needsApproval", shifts.notes, ${siteJson} as site`;
+
+export const startDateAtSite = sql`(shifts.start_at at time zone sites.time_zone)::date`;
+
+/** A `users` row, as somebody who might work on a date. */
+export function workerColumnsOn(date: string | Sql) {
+  return sql`
+    users.id, users.first_name as "firstName", users.last_name as "lastName",
+    ${rightToWorkLapsedBy(date)} as "hasRightToWorkLapsed"`;
+}
+
+/** For coordinators, who see who holds it. */
+export const rotaColumns = sql`
+  ${shiftColumns}, shifts.status, shifts.assignee_id as "assigneeId",
+  null as "blockedReason",
+  (select to_json(worker) from (
+    select ${workerColumnsOn(startDateAtSite)}
+    from users where users.id = shifts.assignee_id) worker
+  ) as assignee`;
 
 export type Row<Record extends Shift> = Omit<Record, 'estimatedPay'>;
 

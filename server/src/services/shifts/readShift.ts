@@ -1,6 +1,7 @@
 import type { CallerContext } from '../../context';
 import { notFound } from '../refusals';
-import { selectShiftDetail } from './queries';
+import { markUnavailable } from './availability';
+import { selectShiftDetail } from './workerQueries';
 
 export async function readShift(
   { db, caller }: CallerContext,
@@ -8,5 +9,6 @@ export async function readShift(
 ) {
   const shift = await selectShiftDetail(db, caller, shiftId);
   if (!shift) throw notFound('shift');
+  await markUnavailable(db, caller.userId, [shift]);
   return shift;
 }

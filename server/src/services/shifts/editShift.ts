@@ -1,0 +1,44 @@
+import type { RotaShift } from '@rotalight/core/shifts/rota';
+import type { Shift, ShiftChange } from '@rotalight/core/shifts/schemas';
+import type { CallerContext } from '../../context';
+import type { Transaction } from '../../database/database';
+import { conflict, notFound } from '../refusals';
+import { explainShiftConstraints } from './constraints';
+import { lockShift, lockWorkers, selectShift, updateShift } from './queries';
+
+// Every edit locks the shift and then its workers, so that no two deadlock.
+
+export const reopened = { status: 'open', assigneeId: null } as const;
+
+/** Runs an edit in a transaction, on a shift that nobody else can change meanwhile. */
+export function editShift<Result>(
+  { db, caller }: CallerContext,
+  shiftId: string,
+  edit: (tx: Transaction, shift: RotaShift) => Promise<Result>,
+) {
+  return db.transaction(async tx => {
+    await lockShift(tx, caller.agencyId, shiftId);
+    const shift = await selectShift(tx, caller.agencyId, shiftId);
+    if (!shift) throw notFound('shift');
+    return edit(tx, shift);
+  });
+}
+
+/** Refuses a change that would give a worker two shifts at once. */
+export async function saveShift(
+  tx: Transaction,
+  shift: Shift,
+  change: ShiftChange & Partial<Pick<Shift, 'status' | 'assigneeId'>>,
+) {
+  const changed = { ...shift, ...change };
+  if (!(await lockWorkers(tx, shift.agencyId, [shift, changed]))) {
+    throw notFound('worker');
+  }
+  return updateShift(tx, changed).catch(explainShiftConstraints);
+}
+
+export function requireUnfinished({ status }: Shift) {
+  if (status === 'completed' || status === 'cancelled') {
+    throw conflict('shift_closed', `This shift is already ${status}.`);
+  }
+}

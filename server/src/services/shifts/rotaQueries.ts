@@ -1,0 +1,87 @@
+import { freeText, id } from '@rotalight/core/api/fields';
+import type {
+  Candidate,
+  CandidateQuery,
+  RotaDay,
+  RotaDaysQuery,
+  RotaQuery,
+  RotaShift,
+} from '@rotalight/core/shifts/rota';
+import type { Shift } from '@rotalight/core/shifts/schemas';
+import { addMinutes, type Period } from '@rotalight/core/time/dates';
+import { wallClock } from '@rotalight/core/time/zone';
+import sql, { empty } from 'sql-template-tag';
+import { z } from 'zod';
+import type { Db } from '../../database/database';
+import { readCursor } from '../../database/paging';
+import {
+  rotaColumns,
+  startDateAtSite,
+  withPay,
+  workerColumnsOn,
+  type Row,
+} from './columns';
+import { endsAfter, inPage, startingBetween, toShiftPage } from './conditions';
+
+const nameKey = z.tuple([freeText, freeText, id]);
+
+function rotaOf(agencyId: string, query: Partial<RotaDaysQuery>) {
+  return sql`
+    shifts join sites on sites.id = shifts.site_id
+    where shifts.agency_id = ${agencyId} ${startingBetween(query)}
+      ${query.siteId ? sql`and shifts.site_id = ${query.siteId}` : empty}`;
+}
+
+export async function selectRota(db: Db, agencyId: string, query: RotaQuery) {
+  const rows = await db.many<Row<RotaShift>>(sql`
+    select ${rotaColumns} from ${rotaOf(agencyId, query)}
+    ${query.status ? sql`and shifts.status = ${query.status}` : empty}
+    ${inPage(query)}`);
+  return toShiftPage(rows.map(withPay), query);
+}
+
+export async function selectRotaDays(
+  db: Db,
+  agencyId: string,
+  query: RotaDaysQuery,
+) {
+  const items = await db.many<RotaDay>(sql`
+    select ${startDateAtSite} as date, count(*)::int as shifts,
+      count(*) filter (where shifts.status = 'open')::int as unfilled
+    from ${rotaOf(agencyId, query)} and shifts.status <> 'cancelled'
+    group by date order by date`);
+  return { items, nextCursor: null };
+}
+
+type CandidateRow = Omit<Candidate, 'shortRestMin'> & { heldNearby: Period[] };
+
+/** The active staff by name, each with the shifts that they hold around this one. */
+export function selectCandidates(
+  db: Db,
+  shift: Shift,
+  aroundHours: number,
+  { search, cursor, limit }: CandidateQuery,
+) {
+  const after = readCursor(cursor, nameKey);
+  const { date } = wallClock(shift.startAt, shift.site.timeZone);
+  const name = sql`lower(users.first_name || ' ' || users.last_name)`;
+  return db.many<CandidateRow>(sql`
+    select ${workerColumnsOn(date)}, held.*
+    from users, lateral (
+      select case when bool_or(start_at < ${shift.endAt} and end_at > ${shift.startAt})
+          then 'overlaps_shift' end as "blockedReason",
+        coalesce(json_agg(json_build_object(
+          'startAt', iso(start_at), 'endAt', iso(end_at))), '[]') as "heldNearby"
+      from shifts
+      where assignee_id = users.id and shifts.id <> ${shift.id}
+        and shifts.status <> 'cancelled'
+        and start_at < ${addMinutes(shift.endAt, aroundHours * 60)}
+        and ${endsAfter(addMinutes(shift.startAt, -aroundHours * 60))}
+    ) held
+    where users.agency_id = ${shift.agencyId} and users.role = 'staff'
+      and users.status = 'active'
+      ${search ? sql`and strpos(${name}, lower(${search})) > 0` : empty}
+      ${after ? sql`and (last_name, first_name, users.id) > (${after[0]}, ${after[1]}, ${after[2]})` : empty}
+    order by last_name, first_name, users.id
+    limit ${limit + 1}`);
+}

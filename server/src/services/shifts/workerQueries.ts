@@ -1,0 +1,141 @@
+import { limits } from '@rotalight/core/api/limits';
+import type {
+  FilterChoices,
+  Shift,
+  ShiftDetail,
+  ShiftQuery,
+} from '@rotalight/core/shifts/schemas';
+import sql from 'sql-template-tag';
+import type { Caller } from '../../context';
+import type { Db } from '../../database/database';
+import { attendanceColumns } from '../attendance/columns';
+import { requestColumns } from '../requests/columns';
+import { shiftColumns, withPay, type Row } from './columns';
+import { endsAfter, inPage, matching } from './conditions';
+
+// Shifts as a worker sees them, which never says who else holds one.
+
+function blockedReasonFor(userId: string) {
+  return sql`
+    case when shifts.status = 'open' and exists (
+      select from shifts held
+      where held.assignee_id = ${userId}
+        and held.status not in ('open', 'cancelled')
+        and held.start_at > shifts.start_at - interval '25 hours'
+        and held.start_at < shifts.end_at and held.end_at > shifts.start_at
+    ) then 'overlaps_shift' end as "blockedReason"`;
+}
+
+/** A shift that has gone to somebody else reads as cancelled. */
+function detailFor(userId: string) {
+  return sql`
+    select ${shiftColumns}, ${blockedReasonFor(userId)},
+      case when shifts.assignee_id <> ${userId} then 'cancelled'
+        else shifts.status end as status,
+      case when shifts.assignee_id = ${userId}
+        then shifts.assignee_id end as "assigneeId",
+      (select coalesce(json_agg(json_build_object(
+          'id', id, 'label', label, 'codeHash', code_hash) order by position), '[]')
+        from checkpoints where site_id = sites.id and not is_removed
+      ) as checkpoints,
+      (select to_json(own) from (
+        select ${attendanceColumns} from attendance
+        where shift_id = shifts.id and user_id = ${userId}) own
+      ) as attendance,
+      to_json(request) as request
+    from shifts join sites on sites.id = shifts.site_id
+    left join lateral (
+      select ${requestColumns} from shift_requests
+      where shift_id = shifts.id and user_id = ${userId}
+      order by position desc limit 1
+    ) request on true`;
+}
+
+function belongsTo(userId: string) {
+  return sql`(shifts.assignee_id = ${userId} or shifts.id = any (array(
+    select shift_id from attendance
+    where user_id = ${userId} and 'shift_changed' = any (flags))))`;
+}
+
+export async function selectOwnShifts(
+  db: Db,
+  { agencyId, userId }: Caller,
+  query: ShiftQuery,
+) {
+  const rows = await db.many<Row<ShiftDetail>>(sql`
+    ${detailFor(userId)} where ${belongsTo(userId)}
+    ${matching(agencyId, query)} ${inPage(query)}`);
+  return rows.map(withPay);
+}
+
+export async function selectDeclinedShifts(
+  db: Db,
+  { agencyId, userId }: Caller,
+  query: ShiftQuery,
+  now: Date,
+) {
+  const rows = await db.many<Row<ShiftDetail>>(sql`
+    ${detailFor(userId)}
+    where shifts.id = any (array(
+        select shift_id from shift_requests
+        where user_id = ${userId} and status = 'rejected'))
+      and request.kind = 'take' and request.status = 'rejected'
+      and shifts.assignee_id is distinct from ${userId} and ${endsAfter(now)}
+    ${matching(agencyId, query)} ${inPage(query)}`);
+  return rows.map(withPay);
+}
+
+function onOffer(agencyId: string, now: Date) {
+  return sql`shifts.agency_id = ${agencyId} and shifts.status = 'open'
+    and ${endsAfter(now)}`;
+}
+
+export async function selectOpenShifts(
+  db: Db,
+  { agencyId, userId }: Caller,
+  query: ShiftQuery,
+  now: Date,
+) {
+  const rows = await db.many<Row<Shift>>(sql`
+    select ${shiftColumns}, shifts.status, null as "assigneeId",
+      ${blockedReasonFor(userId)}
+    from shifts join sites on sites.id = shifts.site_id
+    where ${onOffer(agencyId, now)}
+    ${matching(agencyId, query)} ${inPage(query)}`);
+  return rows.map(withPay);
+}
+
+/** Steps through an index from one value to the next, as `distinct` would read every shift. */
+export function selectFilterChoices(db: Db, agencyId: string, now: Date) {
+  const offered = sql`shifts where ${onOffer(agencyId, now)}`;
+  return db.one<FilterChoices>(sql`
+    with recursive roles (name) as (
+      (select role from ${offered} order by lower(role) limit 1)
+      union all
+      select next.role from roles, lateral (
+        select role from ${offered} and lower(role) > lower(roles.name)
+        order by lower(role) limit 1) next
+    ), rates (amount) as (
+      (select floor(hourly_rate) from ${offered} order by hourly_rate limit 1)
+      union all
+      select floor(next.hourly_rate) from rates, lateral (
+        select hourly_rate from ${offered} and hourly_rate >= rates.amount + 1
+        order by hourly_rate limit 1) next
+    )
+    select array(select name from roles limit ${limits.pageRows}) as roles,
+      array(select amount::text from rates limit ${limits.pageRows}) as rates`);
+}
+
+export async function selectShiftDetail(
+  db: Db,
+  { agencyId, userId }: Caller,
+  shiftId: string,
+) {
+  const row = await db.maybeOne<Row<ShiftDetail>>(sql`
+    ${detailFor(userId)}
+    where shifts.id = ${shiftId} and shifts.agency_id = ${agencyId}
+      and (shifts.status = 'open' or ${belongsTo(userId)}
+        or (request.kind, request.status)
+          in (('take', 'rejected'), ('release', 'approved')))`);
+  return row && withPay(row);
+}
