@@ -19,7 +19,7 @@ for (const [type, given, stored] of [
   ['number', '-.5', '-0.5'],
   ['number', '0', '0'],
   ['date', '2027-02-01', '2027-02-01'],
-  ['yesNo', false, false],
+  ['yesNo', 'no', 'no'],
   ['choice', 'High', 'High'],
 ]) {
   test(`a ${type} question stores "${given}" as ${stored}`, () => {
@@ -29,10 +29,10 @@ for (const [type, given, stored] of [
 
 for (const [type, given, problem] of [
   ['shortText', '  ', 'invalid.required'],
-  ['longText', true, 'invalid.required'],
+  ['longText', '', 'invalid.required'],
   ['number', 'ten', 'invalid.number'],
   ['date', '2027-02-30', 'invalid.date'],
-  ['yesNo', 'yes', 'invalid.yesOrNo'],
+  ['yesNo', 'maybe', 'invalid.yesOrNo'],
   ['choice', 'Medium', 'invalid.option'],
 ]) {
   test(`a required ${type} question refuses "${given}"`, () => {

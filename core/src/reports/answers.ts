@@ -5,17 +5,15 @@ import type { LabelKey } from '../labels/defaults';
 import { fieldKey, type ReportField } from './forms';
 
 /** Answers by their fields' keys, before they are held against a form. */
-export const answersSchema = z.record(
-  fieldKey,
-  z.union([z.string(), z.boolean(), z.null()], 'Send text, true or false.'),
-);
+export const answersSchema = z.record(fieldKey, z.string().nullable());
 export type Answers = z.infer<typeof answersSchema>;
 type Answer = Answers[string];
+
+export const yesAndNo = ['yes', 'no'] as const;
 
 /** Unlike money, a reading can be below zero. */
 const signedDecimal = z
   .string(says('invalid.number'))
-  .trim()
   .overwrite(value => value.replace(',', '.').replace(/\B\./, '0.'))
   .regex(/^-?\d{1,15}(\.\d{1,6})?$/, says('invalid.number'));
 
@@ -25,15 +23,14 @@ function answerTo({ type, options, required }: ReportField) {
     longText: text,
     number: signedDecimal,
     date: z.string(says('invalid.required')).pipe(date),
-    yesNo: z.boolean(says('invalid.yesOrNo')),
+    yesNo: z.enum(yesAndNo, says('invalid.yesOrNo')),
     choice: z.enum(options, says('invalid.option')),
   }[type];
   return z.preprocess(blankToNull, required ? given : given.nullable());
 }
 
 function blankToNull(answer: Answer | undefined): Answer {
-  const isBlank = typeof answer === 'string' && answer.trim() === '';
-  return isBlank ? null : (answer ?? null);
+  return answer?.trim() || null;
 }
 
 /** What a form with these fields takes. A question left out comes back as null. */
@@ -49,9 +46,9 @@ export function wordAnswer(
   wordingOf: (key: LabelKey) => string,
   format: Format,
 ): string {
-  const answer = answers[key] ?? null;
-  if (answer === null) return wordingOf('report.noAnswer');
-  if (typeof answer === 'boolean')
-    return wordingOf(answer ? 'report.yes' : 'report.no');
+  const answer = answers[key];
+  if (!answer) return wordingOf('report.noAnswer');
+  if (type === 'yesNo')
+    return wordingOf(answer === 'yes' ? 'report.yes' : 'report.no');
   return type === 'date' ? format.date(answer, 'withYear') : answer;
 }

@@ -33,18 +33,25 @@ export function AttachmentsField<Values extends FieldValues, Output>({
     if (picked) field.onChange([...attachments, picked]);
   }
 
+  // A photo picker names its files with random ids.
+  function nameOf(file: Attachment, index: number) {
+    return file.mime === 'application/pdf'
+      ? file.name
+      : t('file.numbered', { n: index + 1 });
+  }
+
   return (
     <FieldFrame label={label} error={fieldState.error?.message}>
-      {attachments.map(file => (
+      {attachments.map((file, index) => (
         <FileRow
           key={file.id}
           file={file}
-          name={file.name}
+          name={nameOf(file, index)}
           trailing={
             <IconButton
               icon={X}
               color={colors.muted}
-              label={t('file.remove', { name: file.name })}
+              label={t('file.remove', { name: nameOf(file, index) })}
               onPress={() =>
                 field.onChange(attachments.filter(other => other !== file))
               }

@@ -1,3 +1,4 @@
+import { ApiError } from '@rotalight/core/api/ApiError';
 import { fileExtensions, type Mime } from '@rotalight/core/files/rules';
 import { v4 as uuid } from 'uuid';
 import type { Files } from '../../device/types';
@@ -10,16 +11,23 @@ export type Attachment = { id: string; name: string; mime: Mime; uri: string };
 /** A copy that outlives the app, and belongs to one write or draft. */
 export type KeptAttachment = Omit<Attachment, 'uri'> & { path: string };
 
-export function keepAttachments(
+/** Keeps them all, or leaves no copy behind. */
+export async function keepAttachments(
   files: Files,
   holderId: string,
   attachments: Attachment[],
 ): Promise<KeptAttachment[]> {
-  const copies = attachments.map(async ({ uri, ...attachment }) => {
-    const fileName = `${holderId}-${attachment.id}.${fileExtensions[attachment.mime]}`;
-    return { ...attachment, path: await files.keep(uri, fileName) };
-  });
-  return Promise.all(copies).catch(blameFullStorage);
+  const kept: KeptAttachment[] = [];
+  try {
+    for (const { uri, ...attachment } of attachments) {
+      const fileName = `${holderId}-${attachment.id}.${fileExtensions[attachment.mime]}`;
+      kept.push({ ...attachment, path: await files.keep(uri, fileName) });
+    }
+  } catch (error) {
+    await removeAttachments(files, kept);
+    blameFullStorage(error);
+  }
+  return kept;
 }
 
 /** Puts a kept file back on a form. */
@@ -34,11 +42,19 @@ export async function removeAttachments(files: Files, kept: KeptAttachment[]) {
   await Promise.all(kept.map(({ path }) => files.remove(path)));
 }
 
+/** A phone reports a missing file as a lost signal, which is retried for ever. */
+function refuseMissingFile(cause: unknown): never {
+  const message = 'The file is no longer on this phone.';
+  throw new ApiError(410, { code: 'file_missing', message }, cause);
+}
+
 export async function uploadKept(
   api: Api,
   files: Files,
   { id, path, mime }: KeptAttachment,
 ) {
+  await files.inspect(files.uriOf(path)).catch(refuseMissingFile);
+
   const form = new FormData();
   form.append('id', id);
   form.append('file', files.toFormPart(path, mime));
