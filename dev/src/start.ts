@@ -34,6 +34,7 @@ runCommand(async () => {
     PORT: String(ports.api),
     PUBLIC_URL: apiUrl,
     SMTP_URL: mailbox.url,
+    PASSKEY_ORIGINS: `http://localhost:${ports.preview}`,
   });
   const log = createLogger();
   const pool = createPool(settings.DATABASE_URL, settings.POOL_SIZE, log);

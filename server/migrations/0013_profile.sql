@@ -49,7 +49,7 @@ create index on right_to_work_docs (agency_id, expires_on, id)
 
 -- A row for each change, so that the details in use stay until it is confirmed.
 create table bank_details (
-  id uuid primary key,
+  id uuid primary key default gen_random_uuid(),
   position bigint generated always as identity,
   agency_id uuid not null,
   user_id uuid not null,

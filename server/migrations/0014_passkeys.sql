@@ -1,14 +1,15 @@
 create table passkeys (
   id uuid primary key default gen_random_uuid(),
-  position bigint generated always as identity,
   user_id uuid not null references users,
   credential_id text not null constraint one_passkey_a_credential unique,
   public_key bytea not null,
   sign_count bigint not null,
   created_at timestamptz not null,
-  last_used_at timestamptz
+  last_used_at timestamptz,
+  -- WebAuthn allows 1,023 bytes, which are stored in base64url.
+  constraint credential_id_fits check (length(credential_id) <= 1364)
 );
-create index on passkeys (user_id, position);
+create index on passkeys (user_id, created_at, id);
 
 -- Each is deleted as it is answered, so that no answer works twice.
 create table passkey_challenges (

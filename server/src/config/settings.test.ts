@@ -17,3 +17,10 @@ test('a data key of the wrong length is named', () => {
     },
   );
 });
+
+test('an Android fingerprint that is not SHA-256 is named', () => {
+  assert.throws(
+    () => readSettings({ ...devEnvironment, ANDROID_CERT_SHA256: 'AB:CD' }),
+    /The setting ANDROID_CERT_SHA256 must be/,
+  );
+});

@@ -3,6 +3,15 @@ import { z } from 'zod';
 
 const DATA_KEY_BYTES = 32;
 
+/** An optional setting that holds several values, between commas. */
+function listOf(item: z.ZodType<string, string>) {
+  return z
+    .string()
+    .transform(list => list.split(',').map(value => value.trim()))
+    .pipe(z.array(item))
+    .default([]);
+}
+
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -32,6 +41,21 @@ const settingsSchema = z.object({
   /** How many proxies stand in front, so that limits see the caller's address. */
   PROXY_HOPS: z.coerce.number('must be a number').int().min(0).default(0),
   POOL_SIZE: z.coerce.number('must be a number').int().min(3).default(12),
+  /** Without these two, that platform's phones sign in by code alone. */
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'must be 10 capitals and digits')
+    .optional(),
+  ANDROID_CERT_SHA256: listOf(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be 32 bytes, like 1A:2B:…'),
+  ),
+  /** As in the app's build. Without it, the host of `PUBLIC_URL`. */
+  PASSKEY_DOMAIN: z.hostname('must be a domain, like example.com').optional(),
+  /** Web pages on that domain that may use passkeys, besides the two apps. */
+  PASSKEY_ORIGINS: listOf(z.url('must be addresses, like https://example.com')),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,0 +1,42 @@
+import type { Review } from '@rotalight/core/api/review';
+import type { CallerContext } from '../../context';
+import { notify } from '../notifications/notify';
+import { lockWorker } from '../profile/queries';
+import { conflict, notFound } from '../refusals';
+import { decideChange, markReplaced, selectStoredNumber } from './queries';
+
+export async function reviewBankChange(
+  context: CallerContext,
+  bankId: string,
+  review: Review,
+) {
+  const { db, clock, caller } = context;
+  const stored = await selectStoredNumber(db, caller.agencyId, bankId);
+  if (!stored) throw notFound('bank change');
+  const { userId } = stored;
+
+  return db.transaction(async tx => {
+    await lockWorker(tx, userId);
+    if (review.decision === 'approved')
+      await markReplaced(tx, userId, 'active');
+    const now = clock.now();
+    const decided = await decideChange(tx, caller.userId, bankId, review, now);
+    if (!decided) {
+      const message =
+        'This change is already reviewed, or a newer one was sent.';
+      throw conflict('already_reviewed', message);
+    }
+
+    await notify(context, tx, [
+      {
+        kind: `bank_${review.decision}`,
+        userId,
+        recordId: bankId,
+        summarise: () =>
+          `${decided.accountName}, ${decided.accountNumberMasked}`,
+        reason: review.reason,
+      },
+    ]);
+    return decided;
+  });
+}
