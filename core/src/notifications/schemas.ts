@@ -1,8 +1,10 @@
 import { z } from 'zod';
-import { id, instant } from '../api/fields';
+import { id, instant, shortText } from '../api/fields';
 
 export const notificationSchema = z.object({
   id,
+  /** Its place in the order of sending. */
+  position: z.string(),
   kind: z.enum([
     'shift_assigned',
     'shift_changed',
@@ -33,3 +35,19 @@ export const notificationSchema = z.object({
   readAt: instant.nullable(),
 });
 export type Notification = z.infer<typeof notificationSchema>;
+
+/** Marks a news item or a notification as read. */
+export const readMarkSchema = z.object({
+  /** Also everything older, but nothing that has arrived since. */
+  andEarlier: z.boolean().default(false),
+});
+export type ReadMark = z.infer<typeof readMarkSchema>;
+
+export const unreadCountSchema = z.object({ count: z.int() });
+export type UnreadCount = z.infer<typeof unreadCountSchema>;
+
+export const pushTokenSchema = z.object({
+  token: shortText,
+  platform: z.enum(['android', 'ios']),
+});
+export type PushToken = z.infer<typeof pushTokenSchema>;

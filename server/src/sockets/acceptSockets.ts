@@ -1,8 +1,9 @@
 import { SECOND_MS } from '@rotalight/core/time/dates';
 import type { Context } from '../context';
-import { toApiError } from '../middleware/errors';
 import { authenticate } from '../services/auth/authenticate';
 import { roomsOf, type SocketServer } from './live';
+import { receiveMessage } from './receiveMessage';
+import { toSocketError } from './socketError';
 
 /** Lets a socket in with an access token, for as long as that token lasts. */
 export function acceptSockets(io: SocketServer, context: Context) {
@@ -13,15 +14,20 @@ export function acceptSockets(io: SocketServer, context: Context) {
         next();
       },
       (error: unknown) => {
-        const { status, body } = toApiError(error, context.log);
-        next(
-          Object.assign(new Error(body.code), { data: { status, ...body } }),
-        );
+        const data = toSocketError(error, context.log);
+        next(Object.assign(new Error(data.code), { data }));
       },
     );
   });
 
-  io.on('connection', socket => socket.join(roomsOf(socket.data.caller)));
+  io.on('connection', socket => {
+    const { caller } = socket.data;
+    void socket.join(roomsOf(caller));
+    socket.on(
+      'message.send',
+      (...given) => void receiveMessage(context, caller, given),
+    );
+  });
 
   const expiryTimer = setInterval(() => {
     const now = context.clock.now();

@@ -1,12 +1,18 @@
-import type { ServerEvents } from '@rotalight/core/live/events';
+import type { ClientEvents, ServerEvents } from '@rotalight/core/live/events';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool } from 'pg';
 import { Server } from 'socket.io';
 import type { Logger } from '../config/logger';
 import type { Caller } from '../context';
 
+/** Nothing makes a client keep to the types of its events. */
+type UncheckedEvents = Record<
+  keyof ClientEvents,
+  (...given: unknown[]) => void
+>;
+
 export type SocketServer = Server<
-  object,
+  UncheckedEvents,
   ServerEvents,
   object,
   { caller: Caller }

@@ -1,1 +1,5 @@
-export const newsLabels = {};
+export const newsLabels = {
+  'news.unread': 'Unread {news}',
+  'news.empty': 'No {news} yet',
+  'news.emptyHint': 'Notices from your {agency} will show here.',
+};

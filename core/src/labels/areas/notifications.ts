@@ -18,4 +18,12 @@ export const notificationLabels = {
   'notification.payslip_added': 'New {payslip}',
   'notification.invoice_issued': 'New {invoice}',
   'notification.reason': 'Reason',
+
+  'notifications.empty': 'No {notifications} yet',
+  'notifications.emptyHint':
+    'What your {agency} decides about your {shifts} and {pay} will show here.',
+
+  'unread.count': '{{name}}, {{n}} unread',
+  'unread.mark': 'New',
+  'unread.markAll': 'Mark all as read',
 };
