@@ -1,6 +1,6 @@
 import { DAY_MS, toMs } from '../time/dates';
 import type { Repeat } from './repeat';
-import type { Block } from './schemas';
+import type { Block, BlockTerms } from './schemas';
 
 // Days are counted from 1970 here, as a list of shifts asks about thousands.
 
@@ -60,4 +60,14 @@ export function occurrenceFinder(block: BlockDays) {
 
 export function coversDate(block: BlockDays, date: string): boolean {
   return occurrenceFinder(block)(dayNumber(date)) !== null;
+}
+
+/** A changed repeat still skips its days, unless it was moved onto them. */
+export function stillSkipped(block: BlockDays, terms: BlockTerms): string[] {
+  const { fromDate, toDate } = terms;
+  if (!terms.rrule) return [];
+  if (fromDate === block.fromDate && toDate === block.toDate) {
+    return block.skippedDates;
+  }
+  return block.skippedDates.filter(date => date < fromDate || date > toDate);
 }

@@ -17,6 +17,8 @@ export const repeatSchema = z.object({
 });
 export type Repeat = z.infer<typeof repeatSchema>;
 
+type Ruled = { rrule: string | null; fromDate: string };
+
 const SHORTEST_MONTH_DAYS = 28;
 
 function dateOf(midnight: Date): string {
@@ -24,7 +26,8 @@ function dateOf(midnight: Date): string {
 }
 
 /** Expands dates alone, as UTC: with a zone, rrule depends on the host's. */
-export function expandRule(rrule: string, fromDate: string): Repeat {
+export function repeatOf({ rrule, fromDate }: Ruled): Repeat | null {
+  if (!rrule) return null;
   const options = RRule.parseString(rrule);
   const { interval = 1 } = options;
   const dtstart = new Date(fromDate);

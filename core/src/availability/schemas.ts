@@ -4,7 +4,7 @@ import { limits } from '../api/limits';
 import { checkDateRange, pageQuery } from '../api/paging';
 import type { LabelKey } from '../labels/defaults';
 import { daysBetween } from '../time/dates';
-import { expandRule, repeatSchema, shortestGapDays } from './repeat';
+import { repeatOf, repeatSchema, shortestGapDays } from './repeat';
 import { repeatRule } from './repeatRule';
 
 export const blockKind = z.enum(['available', 'unavailable']);
@@ -32,9 +32,9 @@ function datesProblem({ fromDate, toDate, rrule }: BlockTerms): Problem {
   const days = daysBetween(fromDate, toDate) + 1;
   if (days < 1) return ['toDate', 'invalid.endsBefore'];
   if (days > limits.rangeDays) return ['toDate', 'invalid.longRange'];
-  if (!rrule) return null;
 
-  const repeat = expandRule(rrule, fromDate);
+  const repeat = repeatOf({ rrule, fromDate });
+  if (!repeat) return null;
   if (repeat.until && repeat.until < fromDate) {
     return ['rrule', 'invalid.repeatEndsBefore'];
   }
@@ -66,6 +66,7 @@ export const blockSchema = terms.extend({
 export type Block = z.infer<typeof blockSchema>;
 
 export const blockDayParams = z.object({ id, date });
+export type BlockDay = z.infer<typeof blockDayParams>;
 
 export const occurrenceSchema = z.object({
   id,

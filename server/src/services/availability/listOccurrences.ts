@@ -1,0 +1,32 @@
+import { id } from '@rotalight/core/api/fields';
+import { occurrencesOf } from '@rotalight/core/availability/occurrences';
+import type { OccurrenceQuery } from '@rotalight/core/availability/schemas';
+import { toMs } from '@rotalight/core/time/dates';
+import { z } from 'zod';
+import type { CallerContext } from '../../context';
+import { readCursor, toPage } from '../../database/paging';
+import { selectBlocksReaching } from './queries';
+
+const sortKey = z.tuple([z.iso.datetime().transform(toMs), id]);
+
+export async function listOccurrences(
+  { db, caller }: CallerContext,
+  query: OccurrenceQuery,
+) {
+  const [afterMs, afterId] = readCursor(query.cursor, sortKey) ?? [
+    -Infinity,
+    '',
+  ];
+  const blocks = await selectBlocksReaching(db, caller.userId, query);
+  const occurrences = occurrencesOf(blocks, query)
+    .filter(each =>
+      each.startMs === afterMs ? each.id > afterId : each.startMs > afterMs,
+    )
+    .slice(0, query.limit + 1)
+    .map(({ startMs, endMs, ...block }) => ({
+      ...block,
+      startAt: new Date(startMs).toISOString(),
+      endAt: new Date(endMs).toISOString(),
+    }));
+  return toPage(occurrences, query.limit, each => [each.startAt, each.id]);
+}
