@@ -1,4 +1,4 @@
-import { errorFromAnswer } from '@rotalight/core/api/ApiError';
+import { errorFromAnswer, unreachable } from '@rotalight/core/api/ApiError';
 import { limits } from '@rotalight/core/api/limits';
 import type { Page } from '@rotalight/core/api/paging';
 import type { TokenKeeper } from '@rotalight/core/auth/tokenKeeper';
@@ -20,7 +20,7 @@ export function createApi(
 ) {
   async function send<Answer>(call: AxiosRequestConfig, token?: string) {
     try {
-      const { data } = await axios.request<Answer>({
+      const { status, data } = await axios.request<Answer>({
         baseURL,
         timeout: CALL_TIMEOUT_MS,
         ...call,
@@ -30,6 +30,8 @@ export function createApi(
           Authorization: token && `Bearer ${token}`,
         },
       });
+      // A proxy's holding page can come with a 200.
+      if (status !== 204 && typeof data !== 'object') throw unreachable();
       return data;
     } catch (error) {
       if (!isAxiosError(error)) throw error;

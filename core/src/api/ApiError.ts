@@ -35,7 +35,14 @@ export function unreachable(cause?: unknown): ApiError {
 /** Only our server can refuse a call. A proxy's error page is no answer. */
 export function errorFromAnswer(status: number | undefined, answer: unknown) {
   const body = apiErrorSchema.safeParse(answer).data;
-  return status && body ? new ApiError(status, body) : unreachable();
+  if (status && body) return new ApiError(status, body);
+  // Save that no retry gets a file past a proxy's limit on size.
+  if (status === 413)
+    return new ApiError(413, {
+      code: 'too_large',
+      message: 'This is too large.',
+    });
+  return unreachable();
 }
 
 export function hasCode(error: unknown, code: string): error is ApiError {

@@ -52,6 +52,11 @@ export const timeOfDay = z.iso.time({ precision: -1, ...says('invalid.time') });
 
 export const instant = z.iso
   .datetime({ offset: true })
+  // PostgreSQL takes no larger one.
+  .refine(
+    value => !/[+-](1[6-9]|2\d):\d\d$/.test(value),
+    'Use an offset under 16 hours.',
+  )
   .refine(isBelievableYear, says('invalid.year'));
 
 export const timeZone = z.string().refine(isTimeZone, says('invalid.timeZone'));

@@ -1,95 +1,26 @@
-import {
-  Button,
-  Card,
-  Group,
-  Stack,
-  Table,
-  Text,
-  VisuallyHidden,
-} from '@mantine/core';
-import { colors } from '@rotalight/core/look/colors';
-import type { ReactNode } from 'react';
-import { Inbox } from 'react-feather';
+import { Button, Stack } from '@mantine/core';
 import type { List } from '../hooks/useQueries';
 import { Loaded } from './Loaded';
-
-type Props<Row> = {
-  list: List<Row>;
-  /** Each column's title, and how to draw its cell. */
-  columns: Record<string, (row: Row) => ReactNode>;
-  /** The buttons at the end of a row. */
-  actions?: (row: Row) => ReactNode;
-  /** What to say, and to do next, when there are no rows. */
-  empty: string;
-};
+import { RowsTable, type TableLayout } from './RowsTable';
 
 export function PagedTable<Row extends { id: string }>({
   list,
-  columns,
-  actions,
-  empty,
-}: Props<Row>) {
-  const table = (rows: Row[]) => (
-    <Table.ScrollContainer minWidth={640} type="native" tabIndex={0}>
-      <Table verticalSpacing="sm" horizontalSpacing="md">
-        <Table.Thead bg={colors.surface}>
-          <Table.Tr>
-            {Object.keys(columns).map(title => (
-              <Table.Th key={title}>{title}</Table.Th>
-            ))}
-            {actions && (
-              <Table.Th pos="relative">
-                <VisuallyHidden>Actions</VisuallyHidden>
-              </Table.Th>
-            )}
-          </Table.Tr>
-        </Table.Thead>
-        <Table.Tbody>
-          {rows.map(row => (
-            <Table.Tr key={row.id}>
-              {Object.entries(columns).map(([title, cell]) => (
-                <Table.Td key={title}>{cell(row)}</Table.Td>
-              ))}
-              {actions && (
-                <Table.Td>
-                  <Group
-                    gap="xs"
-                    justify="flex-end"
-                    wrap="nowrap"
-                    miw="max-content"
-                  >
-                    {actions(row)}
-                  </Group>
-                </Table.Td>
-              )}
-            </Table.Tr>
-          ))}
-        </Table.Tbody>
-      </Table>
-    </Table.ScrollContainer>
-  );
-  const nothing = (
-    <Stack align="center" gap="xs" p="xl">
-      <Inbox size={32} color={colors.primary} aria-hidden />
-      <Text c="dimmed">{empty}</Text>
-    </Stack>
-  );
-
+  ...layout
+}: TableLayout<Row> & { list: List<Row> }) {
   return (
-    <Card p={0}>
+    <Stack gap="xs">
       <Loaded query={list}>
-        {rows => (rows.length > 0 ? table(rows) : nothing)}
+        {rows => <RowsTable rows={rows} {...layout} />}
       </Loaded>
       {list.hasNextPage && (
         <Button
-          variant="subtle"
-          m="xs"
+          variant="light"
           loading={list.isFetchingNextPage}
           onClick={() => void list.fetchNextPage()}
         >
           Show more
         </Button>
       )}
-    </Card>
+    </Stack>
   );
 }

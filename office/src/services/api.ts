@@ -72,10 +72,10 @@ export const api = {
   put: writer('put'),
   patch: writer('patch'),
   delete: writer('delete'),
-  upload: (file: File) =>
+  upload: (file: File, id = uuid()) =>
     request<StoredFile>({
       method: 'post',
       url: '/files',
-      data: toFormData({ id: uuid(), file }),
+      data: toFormData({ id, file }),
     }),
 };

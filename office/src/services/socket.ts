@@ -15,7 +15,7 @@ socket.on('connect', () => void refresh());
 
 /** Keeps the socket open until the returned stop is called. */
 export function stayConnected() {
-  let timer: number | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
   // socket.io retries a lost network itself, but not a token that has expired.
   // Any call refreshes that.
