@@ -13,7 +13,7 @@ import { useOutbox } from './useOutbox';
 import { usePagedQuery } from './usePagedQuery';
 import { useDevice } from './useServices';
 
-const RECENT_DAYS = 42;
+export const RECENT_DAYS = 42;
 
 /**
  * The worker's recent and coming shifts, whole, so that each opens offline.
