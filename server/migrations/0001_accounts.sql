@@ -1,3 +1,5 @@
+create extension if not exists pg_trgm;
+
 create table agencies (
   id uuid primary key default gen_random_uuid(),
   name text not null,
@@ -25,6 +27,8 @@ create table users (
   unique (id, agency_id)
 );
 create index on users (agency_id, role, last_name, first_name, id);
+create index on users
+  using gin ((first_name || ' ' || last_name || ' ' || email) gin_trgm_ops);
 
 -- Kept for unknown addresses too, so that every address meets the same limit.
 create table sign_in_codes (

@@ -4,6 +4,7 @@ import type { Context } from './context';
 import { handleErrors, refuseUnknownPath } from './middleware/errors';
 import { routes } from './routes';
 import { docsRouter } from './routes/docs';
+import { officeRouter } from './routes/office';
 
 export function buildApp(context: Context): Express {
   const app = express();
@@ -11,8 +12,16 @@ export function buildApp(context: Context): Express {
   app.set('etag', false);
   app.use(
     helmet({
-      // The proxy in front owns TLS, and our pages load nothing from elsewhere.
-      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+      contentSecurityPolicy: {
+        directives: {
+          // The proxy in front owns TLS.
+          upgradeInsecureRequests: null,
+          // The office fetches a file with its token, and shows it as a blob.
+          imgSrc: ["'self'", 'data:', 'blob:'],
+          frameSrc: ['blob:'],
+          objectSrc: ['blob:'],
+        },
+      },
     }),
   );
 
@@ -20,6 +29,10 @@ export function buildApp(context: Context): Express {
     app[route.method](route.path, route.handlers(context));
   }
   app.use('/docs', docsRouter(routes));
+  app.get(/^\/(office)?$/, (_request, response) =>
+    response.redirect('/office/'),
+  );
+  app.use('/office', officeRouter());
 
   app.use(refuseUnknownPath);
   app.use(handleErrors(context.log));

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { daysBetween } from '../time/dates';
-import { says } from './fields';
+import { freeText, says } from './fields';
 import { limits } from './limits';
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
@@ -19,6 +19,13 @@ export const pageQuery = z.object({
     .default(50),
 });
 export type PageQuery = z.infer<typeof pageQuery>;
+
+export const searchQuery = pageQuery.extend({
+  search: freeText
+    .max(limits.nameCharacters, says('invalid.nameTooLong'))
+    .optional(),
+});
+export type SearchQuery = z.infer<typeof searchQuery>;
 
 /** For `superRefine`, on a query with `from` and `to` dates. */
 export function checkDateRange(

@@ -1,3 +1,5 @@
+import { approvalRoutes } from './approvals';
+import { importRoutes } from './imports';
 import { agencyRoutes } from './agency';
 import { alertRoutes } from './alerts';
 import { attendanceRoutes } from './attendance';
@@ -50,4 +52,6 @@ export const routes = [
   ...documentRoutes,
   ...bankRoutes,
   ...passkeyRoutes,
+  ...approvalRoutes,
+  ...importRoutes,
 ];

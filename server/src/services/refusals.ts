@@ -20,6 +20,15 @@ export function notFound(thing: string): ApiError {
   return new ApiError(404, { code: 'not_found', message });
 }
 
+export async function orNotFound<Found>(
+  thing: string,
+  lookup: Promise<Found | null>,
+): Promise<Found> {
+  const found = await lookup;
+  if (found === null) throw notFound(thing);
+  return found;
+}
+
 export function conflict(code: string, message: string): ApiError {
   return new ApiError(409, { code, message });
 }

@@ -1,17 +1,19 @@
 import type { NewAgency } from '@rotalight/core/agency/schemas';
 import type { Database } from '../../database/database';
-import { insertUser } from '../staff/queries';
+import { insertUsers } from '../staff/queries';
 import { insertAgency } from './queries';
 
 export function createAgency(db: Database, details: NewAgency, now: Date) {
   return db.transaction(async tx => {
     const agency = await insertAgency(tx, details, now);
-    await insertUser(tx, agency.id, 'coordinator', {
-      email: details.email,
-      firstName: agency.name,
-      lastName: 'Office',
-      employmentType: 'employee',
-    });
+    await insertUsers(tx, agency.id, 'coordinator', [
+      {
+        email: details.email,
+        firstName: agency.name,
+        lastName: 'Office',
+        employmentType: 'employee',
+      },
+    ]);
     return agency;
   });
 }

@@ -1,8 +1,16 @@
+import { freeText, id } from '@rotalight/core/api/fields';
+import type { SearchQuery } from '@rotalight/core/api/paging';
 import { hashCheckpointCode } from '@rotalight/core/sites/checkpointCode';
 import type { Checkpoint, NewSite, Site } from '@rotalight/core/sites/schemas';
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
+import { z } from 'zod';
 import type { Db } from '../../database/database';
+import { readCursor, toPage } from '../../database/paging';
+import { andContains } from '../../database/search';
 import { siteColumns } from './columns';
+
+const sortKey = z.tuple([freeText, id]);
+const checkpointColumns = sql`id, site_id as "siteId", label, code, lat, lng`;
 
 export function insertSite(db: Db, agencyId: string, site: NewSite) {
   return db.one<Site>(sql`
@@ -21,6 +29,61 @@ export function selectSite(db: Db, agencyId: string, siteId: string) {
     where id = ${siteId} and agency_id = ${agencyId}`);
 }
 
+export function selectSites(db: Db, agencyId: string) {
+  return db.many<Site>(sql`
+    select ${siteColumns} from sites where agency_id = ${agencyId}`);
+}
+
+export async function selectSitePage(
+  db: Db,
+  agencyId: string,
+  query: SearchQuery,
+) {
+  const after = readCursor(query.cursor, sortKey);
+  const sites = await db.many<Site>(sql`
+    select ${siteColumns} from sites
+    where agency_id = ${agencyId}
+      ${andContains(sql`name || ' ' || address`, query.search)}
+      ${after ? sql`and (name, id) > (${after[0]}, ${after[1]})` : empty}
+    order by name, id
+    limit ${query.limit + 1}`);
+  return toPage(sites, query.limit, site => [site.name, site.id]);
+}
+
+export function updateSite(
+  db: Db,
+  agencyId: string,
+  siteId: string,
+  site: NewSite,
+) {
+  return db.maybeOne<Site>(sql`
+    update sites
+    set name = ${site.name}, address = ${site.address}, lat = ${site.lat},
+      lng = ${site.lng}, time_zone = ${site.timeZone},
+      geofence_radius_m = coalesce(${site.geofenceRadiusM}, geofence_radius_m)
+    where id = ${siteId} and agency_id = ${agencyId}
+    returning ${siteColumns}`);
+}
+
+export function selectCheckpoints(db: Db, siteId: string) {
+  return db.many<Checkpoint>(sql`
+    select ${checkpointColumns} from checkpoints
+    where site_id = ${siteId} and not is_removed
+    order by position`);
+}
+
+export function markCheckpointRemoved(
+  db: Db,
+  agencyId: string,
+  checkpointId: string,
+) {
+  return db.maybeOne<Checkpoint>(sql`
+    update checkpoints set is_removed = true
+    where id = ${checkpointId}
+      and site_id in (select id from sites where agency_id = ${agencyId})
+    returning ${checkpointColumns}`);
+}
+
 export function insertCheckpoint(
   db: Db,
   { siteId, label, code, lat, lng }: Omit<Checkpoint, 'id'>,
@@ -29,5 +92,5 @@ export function insertCheckpoint(
     insert into checkpoints (site_id, label, code, code_hash, lat, lng)
     values (${siteId}, ${label}, ${code}, ${hashCheckpointCode(siteId, code)},
       ${lat}, ${lng})
-    returning id, site_id as "siteId", label, code, lat, lng`);
+    returning ${checkpointColumns}`);
 }

@@ -1,21 +1,40 @@
-import type { Invitation, StaffChange } from '@rotalight/core/staff/schemas';
+import { freeText, id } from '@rotalight/core/api/fields';
+import type {
+  Invitation,
+  ListedUser,
+  StaffChange,
+  StaffQuery,
+} from '@rotalight/core/staff/schemas';
 import type { User } from '@rotalight/core/staff/user';
-import sql from 'sql-template-tag';
-import type { Db } from '../../database/database';
+import sql, { empty } from 'sql-template-tag';
+import { z } from 'zod';
+import { explainConstraints, type Db } from '../../database/database';
+import { readCursor, toPage } from '../../database/paging';
+import { andContains } from '../../database/search';
+import { conflict } from '../refusals';
 import { userColumns } from './columns';
 
-export function insertUser(
+const sortKey = z.tuple([freeText, freeText, id]);
+
+const explain = explainConstraints({
+  one_account_an_agency: () =>
+    conflict('email_taken', 'Somebody here already has this address.'),
+});
+
+export function insertUsers(
   db: Db,
   agencyId: string,
   role: User['role'],
-  person: Invitation,
+  people: Invitation[],
 ) {
-  return db.one<User>(sql`
+  const added = db.many<User>(sql`
     insert into users
       (agency_id, role, email, phone, first_name, last_name, employment_type)
-    values (${agencyId}, ${role}, ${person.email}, ${person.phone},
-      ${person.firstName}, ${person.lastName}, ${person.employmentType})
+    select ${agencyId}, ${role}, *
+    from json_to_recordset(${JSON.stringify(people)}) as given (email text,
+      phone text, "firstName" text, "lastName" text, "employmentType" text)
     returning ${userColumns}`);
+  return added.catch(explain);
 }
 
 export function selectUser(db: Db, agencyId: string, userId: string) {
@@ -24,14 +43,51 @@ export function selectUser(db: Db, agencyId: string, userId: string) {
     where id = ${userId} and agency_id = ${agencyId}`);
 }
 
-export function updateUser(
+export async function selectUsersByEmail(db: Db, agencyId: string) {
+  const users = await db.many<User>(sql`
+    select ${userColumns} from users where agency_id = ${agencyId}`);
+  return new Map(users.map(user => [user.email, user]));
+}
+
+export async function selectUserPage(
   db: Db,
   agencyId: string,
-  userId: string,
-  change: StaffChange,
+  query: StaffQuery,
 ) {
-  return db.maybeOne<User>(sql`
-    update users set status = ${change.status}
-    where id = ${userId} and agency_id = ${agencyId}
+  const after = readCursor(query.cursor, sortKey);
+  const users = await db.many<ListedUser>(sql`
+    select ${userColumns}, exists (
+      select from attendance where user_id = users.id and check_out_at is null
+    ) as "isCheckedIn"
+    from users
+    where agency_id = ${agencyId} and role = ${query.role}
+      ${andContains(sql`first_name || ' ' || last_name || ' ' || email`, query.search)}
+      ${after ? sql`and (last_name, first_name, id) > (${after[0]}, ${after[1]}, ${after[2]})` : empty}
+    order by last_name, first_name, id
+    limit ${query.limit + 1}`);
+  return toPage(users, query.limit, user => [
+    user.lastName,
+    user.firstName,
+    user.id,
+  ]);
+}
+
+export function updateUser(db: Db, userId: string, change: StaffChange) {
+  const changed = db.one<User>(sql`
+    update users
+    set email = coalesce(${change.email}, email),
+      first_name = coalesce(${change.firstName}, first_name),
+      last_name = coalesce(${change.lastName}, last_name),
+      employment_type = coalesce(${change.employmentType}, employment_type),
+      status = coalesce(${change.status}, status),
+      phone = case when ${change.phone === undefined} then phone else ${change.phone} end
+    where id = ${userId}
     returning ${userColumns}`);
+  return changed.catch(explain);
+}
+
+export function deleteWaysIn(db: Db, userId: string) {
+  return db.run(sql`
+    with forgotten as (delete from passkeys where user_id = ${userId})
+    delete from sessions where user_id = ${userId}`);
 }

@@ -1,0 +1,28 @@
+.code-sheet {
+  display: none;
+}
+
+@media print {
+  body:has(.code-sheet) {
+    overflow: visible !important;
+  }
+  body:has(.code-sheet) > :not(.code-sheet) {
+    display: none;
+  }
+  .code-sheet {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+  }
+  .code-sheet section {
+    padding: 4mm;
+    border: 1px dashed;
+    text-align: center;
+    break-inside: avoid;
+  }
+  .code-sheet :is(h2, p) {
+    margin: 0;
+  }
+  .code-sheet canvas {
+    image-rendering: pixelated;
+  }
+}
