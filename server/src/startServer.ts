@@ -6,6 +6,7 @@ import { buildApp } from './app';
 import type { Context } from './context';
 import { createDatabase } from './database/database';
 import { startMailQueue } from './jobs/mailQueue';
+import { startSweep } from './jobs/sweep';
 import { acceptSockets } from './sockets/acceptSockets';
 import { createLive, createSocketServer } from './sockets/live';
 
@@ -26,11 +27,14 @@ export async function startServer({ pool, ...parts }: Parts) {
   io.attach(http);
   const sockets = acceptSockets(io, context);
   await once(http.listen(parts.settings.PORT), 'listening');
+  const sweep = startSweep(context);
 
   return {
     port: (http.address() as AddressInfo).port,
+    sweep: sweep.runNow,
     /** Lets running calls and mails finish. */
     async stop() {
+      await sweep.stop();
       sockets.stop();
       await io.close();
       await mailQueue.stop();

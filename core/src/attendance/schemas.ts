@@ -6,7 +6,10 @@ import {
   latitude,
   longitude,
   queuedWrite,
+  text,
 } from '../api/fields';
+
+export const welfareInterval = z.int().min(1).max(720);
 
 export const attendanceSchema = z.object({
   id,
@@ -25,7 +28,11 @@ export const attendanceSchema = z.object({
   ),
   /** The interval that a lone shift began with; null on any other shift. */
   welfareIntervalMin: z.int().nullable(),
+  /** The shift's end as the worker knows it. */
+  expectedEndAt: instant,
   checkOutAt: instant.nullable(),
+  /** The coordinator, when it wasn't the worker who checked out. */
+  checkedOutBy: id.nullable(),
   checkpointScans: z.array(z.object({ checkpointId: id, at: instant })),
 });
 export type Attendance = z.infer<typeof attendanceSchema>;
@@ -38,6 +45,8 @@ export const checkInSchema = queuedWrite
     accuracyM: z.number().min(0).nullable(),
     mocked: z.boolean().nullish(),
     outsideReason: freeText.nullish(),
+    /** The interval that the phone began its checks with, perhaps offline. */
+    welfareIntervalMin: welfareInterval.nullish(),
   })
   .refine(
     ({ lat, lng, accuracyM }) =>
@@ -49,3 +58,6 @@ export type CheckIn = z.infer<typeof checkInSchema>;
 
 export const checkOutSchema = queuedWrite.extend({ shiftId: id });
 export type CheckOut = z.infer<typeof checkOutSchema>;
+
+export const scanSchema = queuedWrite.extend({ shiftId: id, code: text });
+export type Scan = z.infer<typeof scanSchema>;

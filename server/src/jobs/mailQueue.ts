@@ -7,8 +7,11 @@ import type { Db } from '../database/database';
 const QUEUE = 'mail';
 
 export type MailQueue = {
-  /** Inside a transaction, the mails go only if it commits. */
-  add(db: Db, mails: Mail[]): Promise<void>;
+  /**
+   * Inside a transaction, the mails go only if it commits. Urgent ones go ahead
+   * of all that are waiting.
+   */
+  add(db: Db, mails: Mail[], options?: { isUrgent: boolean }): Promise<void>;
   stop(): Promise<void>;
 };
 
@@ -55,9 +58,13 @@ export async function startMailQueue(
   );
 
   return {
-    add: (db, mails) =>
+    add: (db, mails, options) =>
       boss.insert(
-        mails.map(mail => ({ name: QUEUE, data: mail })),
+        mails.map(mail => ({
+          name: QUEUE,
+          data: mail,
+          priority: options?.isUrgent ? 1 : 0,
+        })),
         { db: through(db.connection) },
       ),
     stop: () => boss.stop(),

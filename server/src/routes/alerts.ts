@@ -1,3 +1,7 @@
-import type { Route } from './route';
+import * as alerts from '../controllers/alerts';
+import { forCoordinators } from './route';
 
-export const alertRoutes: Route[] = [];
+export const alertRoutes = [
+  forCoordinators('get', '/admin/alerts', alerts.list),
+  forCoordinators('post', '/admin/alerts/:id/acknowledge', alerts.acknowledge),
+];

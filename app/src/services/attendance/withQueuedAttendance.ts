@@ -22,7 +22,9 @@ function expectedAttendance(
     accuracyM: write.accuracyM,
     outsideReason: write.outsideReason ?? null,
     welfareIntervalMin: shift.loneWorker ? worker.welfareIntervalMin : null,
+    expectedEndAt: shift.endAt,
     checkOutAt: null,
+    checkedOutBy: null,
     checkpointScans: [],
   };
 }

@@ -40,6 +40,12 @@ function whyNoneFits(assignments: Assignment[], at: Date) {
       );
 }
 
+/** The agency may have changed its interval while the check-in was queued. */
+function welfareIntervalOf(assignment: Assignment, write: CheckIn) {
+  if (assignment.welfareIntervalMin === null) return null;
+  return write.welfareIntervalMin ?? assignment.welfareIntervalMin;
+}
+
 export async function checkIn(
   { db, clock, caller, clockAheadMs }: CallerContext,
   write: CheckIn,
@@ -60,6 +66,9 @@ export async function checkIn(
         id: write.id,
         shiftId: write.shiftId,
         userId: caller.userId,
+        agencyId: caller.agencyId,
+        siteId: assignment.siteId,
+        expectedEndAt: assignment.endAt,
         checkInAt: at.toISOString(),
         checkInDeviceAt: write.at,
         checkInLat: write.lat,
@@ -68,7 +77,7 @@ export async function checkIn(
         insideFence,
         outsideReason: write.outsideReason || null,
         flags,
-        welfareIntervalMin: assignment.welfareIntervalMin,
+        welfareIntervalMin: welfareIntervalOf(assignment, write),
       },
       now,
     );

@@ -9,7 +9,9 @@ export const attendanceColumns = sql`
   attendance.accuracy_m as "accuracyM", attendance.inside_fence as "insideFence",
   attendance.outside_reason as "outsideReason", attendance.flags,
   attendance.welfare_interval_min as "welfareIntervalMin",
+  iso(attendance.expected_end_at) as "expectedEndAt",
   iso(attendance.check_out_at) as "checkOutAt",
+  attendance.checked_out_by as "checkedOutBy",
   (select coalesce(json_agg(json_build_object(
       'checkpointId', checkpoint_id, 'at', iso(scanned_at)) order by scanned_at), '[]')
     from checkpoint_scans where attendance_id = attendance.id

@@ -1,10 +1,12 @@
 import type { Fence } from '@rotalight/core/attendance/fence';
 import type { Attendance } from '@rotalight/core/attendance/schemas';
+import { nextCheckAt } from '@rotalight/core/safety/checks';
 import sql from 'sql-template-tag';
 import type { Db } from '../../database/database';
 import { attendanceColumns } from './columns';
 
 export type Assignment = Fence & {
+  siteId: string;
   startAt: string;
   endAt: string;
   welfareIntervalMin: number | null;
@@ -15,7 +17,7 @@ export type Assignment = Fence & {
 export function selectAssignments(db: Db, userId: string, shiftId: string) {
   return db.many<Assignment>(sql`
     select held.start_at as "startAt", held.end_at as "endAt", sites.lat, sites.lng,
-      sites.geofence_radius_m as "geofenceRadiusM",
+      sites.id as "siteId", sites.geofence_radius_m as "geofenceRadiusM",
       held.former_id is null as "isCurrent",
       case when held.lone_worker then (
         select (config ->> 'welfareIntervalMin')::int
@@ -40,15 +42,23 @@ export function selectAttendance(db: Db, userId: string, shiftId: string) {
     where shift_id = ${shiftId} and user_id = ${userId}`);
 }
 
+export function selectAttendanceById(db: Db, agencyId: string, id: string) {
+  return db.maybeOne<Attendance>(sql`
+    select ${attendanceColumns} from attendance
+    where id = ${id} and agency_id = ${agencyId}`);
+}
+
+type Arrival = Omit<
+  Attendance,
+  'checkOutAt' | 'checkedOutBy' | 'checkpointScans'
+> & { agencyId: string; siteId: string };
+
 /**
  * Starts the shift too. If it was taken away a moment ago, the record is
  * flagged. Returns nothing when the worker has already checked in.
  */
-export function insertAttendance(
-  db: Db,
-  record: Omit<Attendance, 'checkOutAt' | 'checkpointScans'>,
-  now: Date,
-) {
+export function insertAttendance(db: Db, record: Arrival, now: Date) {
+  const firstCheckAt = nextCheckAt(record, new Date(record.checkInAt));
   return db.maybeOne<Attendance>(sql`
     with held as (
       select id from shifts
@@ -58,12 +68,14 @@ export function insertAttendance(
     ), added as (
       insert into attendance (id, shift_id, user_id, check_in_at,
         check_in_device_at, received_at, check_in_lat, check_in_lng, accuracy_m,
-        inside_fence, outside_reason, welfare_interval_min, flags)
+        inside_fence, outside_reason, welfare_interval_min, next_check_at,
+        agency_id, site_id, expected_end_at, flags)
       values (${record.id}, ${record.shiftId}, ${record.userId},
         ${record.checkInAt}, ${record.checkInDeviceAt}, ${now},
         ${record.checkInLat}, ${record.checkInLng}, ${record.accuracyM},
         ${record.insideFence}, ${record.outsideReason},
-        ${record.welfareIntervalMin},
+        ${record.welfareIntervalMin}, ${firstCheckAt}, ${record.agencyId},
+        ${record.siteId}, ${record.expectedEndAt},
         case when exists (select from held) then ${record.flags}::text[]
           else array_append(array_remove(${record.flags}::text[], 'shift_changed'), 'shift_changed')
         end)
@@ -76,20 +88,33 @@ export function insertAttendance(
     select ${attendanceColumns} from added attendance`);
 }
 
-type Departure = { at: Date; deviceAt: string; isClockWrong: boolean };
+export type Departure = {
+  userId: string;
+  shiftId: string;
+  at: Date;
+  deviceAt?: string;
+  isClockWrong?: boolean;
+  coordinator?: { id: string; note: string };
+};
 
 /** Completes the shift too. Returns nothing unless the worker is checked in. */
 export function closeAttendance(
   db: Db,
-  userId: string,
-  shiftId: string,
-  { at, deviceAt, isClockWrong }: Departure,
+  {
+    userId,
+    shiftId,
+    at,
+    deviceAt,
+    isClockWrong = false,
+    coordinator,
+  }: Departure,
 ) {
   return db.maybeOne<Attendance>(sql`
     with closed as (
       update attendance
       set check_out_at = greatest(check_in_at, ${at}),
-        check_out_device_at = ${deviceAt},
+        check_out_device_at = ${deviceAt}, next_check_at = null,
+        checked_out_by = ${coordinator?.id}, check_out_note = ${coordinator?.note},
         flags = case when ${isClockWrong} and not 'clock' = any (flags)
           then array_append(flags, 'clock') else flags end
       where shift_id = ${shiftId} and user_id = ${userId} and check_out_at is null
@@ -101,4 +126,41 @@ export function closeAttendance(
         and shifts.status = 'inProgress'
     )
     select ${attendanceColumns} from closed attendance`);
+}
+
+/**
+ * A checkpoint that was removed, or whose site the shift has left, still counts:
+ * the phone may not have heard.
+ */
+export function selectCheckpointByCode(
+  db: Db,
+  attendanceId: string,
+  code: string,
+) {
+  return db.maybeOne<{ id: string }>(sql`
+    select checkpoints.id
+    from attendance
+    join shifts on shifts.id = attendance.shift_id
+    join checkpoints on checkpoints.site_id in (attendance.site_id, shifts.site_id)
+    where attendance.id = ${attendanceId} and checkpoints.code = ${code}`);
+}
+
+type NewScan = {
+  id: string;
+  attendanceId: string;
+  checkpointId: string;
+  at: Date;
+  deviceAt: string;
+  isClockWrong: boolean;
+};
+
+/** Changes no row when the id is another attendance's. A repeat alters nothing. */
+export function insertScan(db: Db, scan: NewScan) {
+  return db.run(sql`
+    insert into checkpoint_scans
+      (id, attendance_id, checkpoint_id, scanned_at, device_at, is_clock_wrong)
+    values (${scan.id}, ${scan.attendanceId}, ${scan.checkpointId}, ${scan.at},
+      ${scan.deviceAt}, ${scan.isClockWrong})
+    on conflict (id) do update set id = excluded.id
+      where checkpoint_scans.attendance_id = excluded.attendance_id`);
 }

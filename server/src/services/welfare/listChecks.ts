@@ -1,0 +1,15 @@
+import type { WelfareQuery } from '@rotalight/core/safety/schemas';
+import type { CallerContext } from '../../context';
+import { toPage } from '../../database/paging';
+import { openOwnDueChecks } from './openDueChecks';
+import { selectChecks } from './queries';
+
+export async function listChecks(context: CallerContext, query: WelfareQuery) {
+  const { db, clock, caller } = context;
+  const now = clock.now();
+  const checks = await db.transaction(async tx => {
+    await openOwnDueChecks(context, tx, caller.userId, now);
+    return selectChecks(tx, caller.userId, query, now);
+  });
+  return toPage(checks, query.limit, check => [check.dueAt, check.id]);
+}
