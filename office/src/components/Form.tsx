@@ -29,7 +29,9 @@ export function Form<Values extends object>({
     const refused = Object.entries(
       (error instanceof ApiError && error.body.fields) || {},
     );
-    const onForm = refused.filter(([name]) => name in form.getValues());
+    const onForm = refused.filter(
+      ([name]) => form.getInputProps(name).value !== undefined,
+    );
     form.setErrors(Object.fromEntries(refused));
     if (refused.length === 0 || onForm.length < refused.length)
       setFailure(wordError(error));
