@@ -1,54 +1,72 @@
 import type { SignIn, Tokens } from '@rotalight/core/auth/schemas';
 import { createTokenKeeper } from '@rotalight/core/auth/tokenKeeper';
-import { signedIn, signedOut } from '../store/session';
+import type { User } from '@rotalight/core/staff/user';
+import { signedIn, signedOut, userChanged } from '../store/session';
 import { openAccount, type Account, type AppParts } from './account';
-import type { Api } from './api';
+import { createApi, type Api } from './api';
 import { isBug } from './problem';
+
+/** A sign-in, which changes as its tokens are renewed and its user is edited. */
+type Held = { signIn: SignIn };
 
 /** Who is signed in. Their tokens and name live in the keychain. */
 export function createSession(parts: AppParts, publicApi: Api) {
-  const { keychain, crashReporter } = parts.device;
+  const { keychain, crashReporter, system } = parts.device;
   const { dispatch } = parts.store;
-  let account: Account | null = null;
+  let current: { held: Held; account: Account } | null = null;
 
-  async function open(signIn: SignIn) {
-    let latest = signIn;
-    const isStillSignedIn = () => account?.tokens === tokens;
+  async function amend(held: Held, change: Partial<SignIn>) {
+    held.signIn = { ...held.signIn, ...change };
+    if (current?.held !== held) return;
+    // A keychain that can't be written mustn't hold up a call for help.
+    await keychain
+      .write(JSON.stringify(held.signIn))
+      .catch(crashReporter.report);
+  }
+
+  async function open(signIn: SignIn, isPasskeyOnOffer = false) {
+    const held = { signIn };
     const tokens = createTokenKeeper({
-      read: () => latest,
+      read: () => held.signIn,
       async renew(refreshToken) {
         const renewed = await publicApi.post<Tokens>('/auth/refresh', {
           refreshToken,
         });
-        latest = { ...latest, ...renewed };
-        if (!isStillSignedIn()) return;
-        // A keychain that can't be written mustn't hold up a call for help.
-        await keychain
-          .write(JSON.stringify(latest))
-          .catch(crashReporter.report);
+        // The worker may have signed in afresh meanwhile.
+        if (held.signIn.refreshToken === refreshToken)
+          await amend(held, renewed);
       },
       onSignInEnded(cause) {
-        if (isStillSignedIn()) end(cause.body.code).catch(crashReporter.report);
+        if (current?.held === held)
+          end(cause.body.code).catch(crashReporter.report);
       },
     });
-    account = await openAccount(parts, signIn.user.id, tokens);
-    dispatch(signedIn(signIn.user));
+    const account = await openAccount(parts, signIn.user.id, tokens);
+    current = { held, account };
+    dispatch(signedIn({ user: signIn.user, isPasskeyOnOffer }));
   }
 
   function close() {
-    account?.close();
-    account = null;
+    current?.account.close();
+    current = null;
   }
 
   async function end(causeCode: string | null) {
-    const ended = account;
+    const ended = current?.account;
     close();
     dispatch(signedOut(causeCode));
     await Promise.all([keychain.clear(), ended?.erase()]);
   }
 
+  /** With no signal the tokens are only forgotten, and expire by themselves. */
+  function endOnServer(api: Api) {
+    api
+      .post('/auth/sign-out')
+      .catch((error: unknown) => isBug(error) && crashReporter.report(error));
+  }
+
   return {
-    account: () => account,
+    account: () => current?.account ?? null,
     close,
 
     /** Picks up the last sign-in, with no call to the server. */
@@ -62,16 +80,29 @@ export function createSession(parts: AppParts, publicApi: Api) {
       dispatch(signedOut(null));
     },
 
-    async begin(signIn: SignIn) {
+    async begin(signIn: SignIn, { isPasskeyOnOffer = false } = {}) {
       await keychain.write(JSON.stringify(signIn));
-      await open(signIn);
+      await open(signIn, isPasskeyOnOffer);
+    },
+
+    /** Swaps in a newer sign-in by the same user, leaving every screen as it is. */
+    async replace(fresh: SignIn) {
+      if (!current) return;
+      const { accessToken: oldToken } = current.held.signIn;
+      await amend(current.held, fresh);
+      endOnServer(
+        createApi(parts.apiUrl, system, { withToken: call => call(oldToken) }),
+      );
+    },
+
+    async changeUser(user: User) {
+      if (current?.account.userId !== user.id) return;
+      dispatch(userChanged(user));
+      await amend(current.held, { user });
     },
 
     async signOut() {
-      // With no signal the tokens are only forgotten, and expire by themselves.
-      account?.api
-        .post('/auth/sign-out')
-        .catch((error: unknown) => isBug(error) && crashReporter.report(error));
+      if (current) endOnServer(current.account.api);
       await end(null);
     },
   };

@@ -1,9 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { User } from '@rotalight/core/staff/user';
 
+type SignedIn = { user: User; isPasskeyOnOffer: boolean };
+
 type SessionState =
   | { status: 'starting' }
-  | { status: 'signedIn'; user: User }
+  | ({ status: 'signedIn' } & SignedIn)
   /** `causeCode` says why, when the server ended the sign-in. */
   | { status: 'signedOut'; causeCode: string | null };
 
@@ -11,10 +13,16 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState: (): SessionState => ({ status: 'starting' }),
   reducers: {
-    signedIn: (_, { payload }: PayloadAction<User>): SessionState => ({
+    signedIn: (_, { payload }: PayloadAction<SignedIn>): SessionState => ({
       status: 'signedIn',
-      user: payload,
+      ...payload,
     }),
+    userChanged(state, { payload }: PayloadAction<User>) {
+      if (state.status === 'signedIn') state.user = payload;
+    },
+    passkeyOfferEnded(state) {
+      if (state.status === 'signedIn') state.isPasskeyOnOffer = false;
+    },
     signedOut: (
       _,
       { payload }: PayloadAction<string | null>,
@@ -22,4 +30,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut } = sessionSlice.actions;
+export const { signedIn, userChanged, passkeyOfferEnded, signedOut } =
+  sessionSlice.actions;

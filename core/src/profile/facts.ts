@@ -1,3 +1,4 @@
+import type { BankDetails } from '../bank/schemas';
 import type { Format } from '../format/createFormat';
 import type { LabelKey } from '../labels/defaults';
 import { addressLines } from './address';
@@ -38,4 +39,12 @@ export function itemFacts(item: ProfileItem, format: Format): Fact[] {
       value: item[name] && format.date(item[name], 'medium'),
     })),
   ].filter(fact => fact.value);
+}
+
+export function bankFacts(account: BankDetails): Fact[] {
+  return [
+    { label: 'bank.accountName', value: account.accountName },
+    { label: 'bank.sortCodeOrRouting', value: account.sortCodeOrRouting },
+    { label: 'bank.accountNumber', value: account.accountNumberMasked },
+  ];
 }

@@ -22,12 +22,20 @@ import { ResendButton } from './ResendButton';
 type Props = {
   email: string;
   onSubmit: (proof: CodeProof) => Promise<void>;
+  /** What to do if no code comes. */
+  hint?: string;
   cancelLabel: string;
   onCancel: () => void;
 };
 
 /** Takes the code that was just mailed, and submits itself on the last digit. */
-export function CodeForm({ email, onSubmit, cancelLabel, onCancel }: Props) {
+export function CodeForm({
+  email,
+  onSubmit,
+  hint,
+  cancelLabel,
+  onCancel,
+}: Props) {
   const t = useLabels();
   const form = useForm({
     resolver: zodResolver(codeProofSchema),
@@ -67,9 +75,9 @@ export function CodeForm({ email, onSubmit, cancelLabel, onCancel }: Props) {
         isBusy={submit.isBusy}
         onPress={submit.run}
       />
-      {!form.formState.errors.code && (
+      {hint !== undefined && !form.formState.errors.code && (
         <Text variant="small" color={colors.muted} isCentred>
-          {t('signIn.noCode')}
+          {hint}
         </Text>
       )}
       <Column>

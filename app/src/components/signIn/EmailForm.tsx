@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { hasCode } from '@rotalight/core/api/ApiError';
 import { codeRequestSchema } from '@rotalight/core/auth/schemas';
 import { useForm } from 'react-hook-form';
 import Mail from 'react-native-feather/icons/Mail';
 import { useAction } from '../../hooks/useAction';
 import { useLabels } from '../../hooks/useLabels';
-import { useServices } from '../../hooks/useServices';
+import { useSendCode } from '../../hooks/useSendCode';
 import { submitForm } from '../../utils/submitForm';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/layout';
@@ -15,20 +14,13 @@ type Props = { email: string; onCodeSent: (email: string) => void };
 
 export function EmailForm({ email, onCodeSent }: Props) {
   const t = useLabels();
-  const { publicApi } = useServices();
+  const sendCode = useSendCode(onCodeSent);
   const form = useForm({
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email },
   });
   const submit = useAction(
-    submitForm(form, async request => {
-      await publicApi.post('/auth/code', request).catch((error: unknown) => {
-        // The newest of the codes that they already have may still work.
-        if (hasCode(error, 'too_many_codes')) onCodeSent(request.email);
-        throw error;
-      });
-      onCodeSent(request.email);
-    }),
+    submitForm(form, request => sendCode(request.email)),
   );
 
   return (

@@ -6,6 +6,7 @@ import AlertCircle from 'react-native-feather/icons/AlertCircle';
 import Briefcase from 'react-native-feather/icons/Briefcase';
 import { CodeForm } from '../../components/signIn/CodeForm';
 import { EmailForm } from '../../components/signIn/EmailForm';
+import { PasskeyButton } from '../../components/signIn/PasskeyButton';
 import { Column } from '../../components/ui/layout';
 import { Logo } from '../../components/ui/Logo';
 import { Notice } from '../../components/ui/Notice';
@@ -27,7 +28,8 @@ export function SignInScreen({ causeCode }: { causeCode: string | null }) {
 
   async function verify(proof: CodeProof) {
     try {
-      await session.begin(await publicApi.post<SignIn>('/auth/verify', proof));
+      const signIn = await publicApi.post<SignIn>('/auth/verify', proof);
+      await session.begin(signIn, { isPasskeyOnOffer: true });
     } catch (error) {
       if (!hasCode(error, 'choose_agency')) throw error;
       const agencyId = await dialogs.choose({
@@ -65,17 +67,21 @@ export function SignInScreen({ causeCode }: { causeCode: string | null }) {
           <CodeForm
             email={email}
             onSubmit={verify}
+            hint={t('signIn.noCode')}
             cancelLabel={t('signIn.otherAddress')}
             onCancel={() => setIsCodeSent(false)}
           />
         ) : (
-          <EmailForm
-            email={email}
-            onCodeSent={address => {
-              setEmail(address);
-              setIsCodeSent(true);
-            }}
-          />
+          <Column gap="lg">
+            <EmailForm
+              email={email}
+              onCodeSent={address => {
+                setEmail(address);
+                setIsCodeSent(true);
+              }}
+            />
+            <PasskeyButton onSignIn={signIn => session.begin(signIn)} />
+          </Column>
         )}
       </Scroll>
     </Page>

@@ -14,6 +14,10 @@ export const signInLabels = {
   'signIn.otherAddress': 'Use another address',
   'signIn.chooseAgency': 'Which {agency}?',
 
+  'signInAgain.title': 'Confirm that it’s you',
+  'signInAgain.hint':
+    'To protect your {pay}, this needs a fresh sign-in. You will carry on from where you were.',
+
   'signOut.action': 'Sign out',
   'signOut.title': 'Sign out now?',
   'signOut.unsent':
