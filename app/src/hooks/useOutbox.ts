@@ -7,6 +7,14 @@ export function useOutbox(): Write[] {
   return useStoreState(state => state.outbox);
 }
 
+export function useOutboxByState() {
+  const writes = useOutbox();
+  return {
+    waiting: writes.filter(write => !write.refusal),
+    refused: writes.filter(write => write.refusal),
+  };
+}
+
 export function useWrites<K extends Kind>(kind: K) {
   const writes = useOutbox();
   return useMemo(

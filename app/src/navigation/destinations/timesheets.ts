@@ -1,5 +1,15 @@
+import Clock from 'react-native-feather/icons/Clock';
+import { useLabels } from '../../hooks/useLabels';
+import { useUnsignedCount } from '../../hooks/useTimesheets';
+import { navigationRef } from '../navigationRef';
 import type { Destination } from './Destination';
 
-export function useTimesheetsDestination(): Destination | undefined {
-  return undefined;
+export function useTimesheetsDestination(): Destination {
+  const t = useLabels();
+  return {
+    icon: Clock,
+    label: t('timesheets'),
+    count: useUnsignedCount(),
+    open: () => navigationRef.navigate('Timesheets'),
+  };
 }

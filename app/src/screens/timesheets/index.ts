@@ -1,1 +1,7 @@
-export const timesheetScreens = {};
+import { TimesheetScreen } from './TimesheetScreen';
+import { TimesheetsScreen } from './TimesheetsScreen';
+
+export const timesheetScreens = {
+  Timesheets: TimesheetsScreen,
+  Timesheet: TimesheetScreen,
+};

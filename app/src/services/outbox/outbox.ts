@@ -9,12 +9,13 @@ import { oneAtATime } from '../../utils/oneAtATime';
 import type { Cache } from '../cache';
 import {
   keepAttachments,
+  removeAttachments,
   uploadKept,
   type Attachment,
 } from '../files/attachments';
 import { blameFullStorage } from '../problem';
 import { retrying } from '../retrying';
-import { nextInLane } from './lanes';
+import { laneOf, nextInLane } from './lanes';
 import { outboxDisk } from './outboxDisk';
 import type { Lane, Sender } from './WriteKind';
 import { writeKinds, type Kind, type Write } from './writeKinds';
@@ -46,6 +47,26 @@ export async function openOutbox({
   store.dispatch(outboxLoaded(await disk.readAll()));
   let lastPosition = writes().at(-1)?.position ?? 0;
   let isOpen = true;
+  const uploadedIds = new Set<string>();
+
+  async function saveNew(write: Write) {
+    try {
+      await disk.save(write);
+    } catch (error) {
+      // A call for help goes out even when the phone can't store it.
+      if (laneOf(write) === 'help') return crashReporter.report(error);
+      await removeAttachments(files, write.attachments);
+      blameFullStorage(error);
+    }
+  }
+
+  /** On a poor signal, starting from the first file each time might never end. */
+  async function uploadRest({ attachments }: Write) {
+    for (const kept of attachments) {
+      if (!uploadedIds.has(kept.id)) await uploadKept(api, files, kept);
+      uploadedIds.add(kept.id);
+    }
+  }
 
   async function discard(write: Write) {
     // Were it to stay on disk, the server would only be sent a repeat.
@@ -55,7 +76,7 @@ export async function openOutbox({
 
   async function deliver(write: Write) {
     try {
-      for (const kept of write.attachments) await uploadKept(api, files, kept);
+      await uploadRest(write);
       await sendBody({ api, socket, queryClient: cache.queryClient }, write);
     } catch (error) {
       if (!isRefusal(error)) throw error;
@@ -109,10 +130,7 @@ export async function openOutbox({
           attachments,
           refusal: null,
         } as Write;
-        // A call for help goes out even when the phone can't store it.
-        await disk
-          .save(write)
-          .catch(lane === 'help' ? crashReporter.report : blameFullStorage);
+        await saveNew(write);
 
         if (isOpen) store.dispatch(writeSaved(write));
         lanes[lane].runNow();

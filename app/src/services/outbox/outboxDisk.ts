@@ -1,14 +1,30 @@
 import type { Device } from '../../device/types';
 import { removeAttachments } from '../files/attachments';
-import type { Write } from './writeKinds';
+import { writeKinds, type Write } from './writeKinds';
+
+function parseWrite(json: string): Write {
+  const write = JSON.parse(json) as Write;
+  if (write.format === 1 && write.kind in writeKinds) return write;
+  throw new Error('This version of the app can’t read a stored write.');
+}
 
 /** One stored value a write, so that saving one can never damage another. */
-export function outboxDisk({ storage, files }: Device, userId: string) {
+export function outboxDisk(
+  { storage, files, crashReporter }: Device,
+  userId: string,
+) {
   const prefix = `outbox/${userId}/`;
   return {
+    /** A value that can't be read stays on disk, and holds up no other. */
     async readAll() {
-      const saved = Object.values(await storage.getUnder(prefix));
-      return saved.map(json => JSON.parse(json) as Write);
+      return Object.values(await storage.getUnder(prefix)).flatMap(json => {
+        try {
+          return [parseWrite(json)];
+        } catch (error) {
+          crashReporter.report(error);
+          return [];
+        }
+      });
     },
     save: (write: Write) =>
       storage.set(prefix + write.body.id, JSON.stringify(write)),

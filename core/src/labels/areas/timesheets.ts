@@ -14,8 +14,6 @@ export const timesheetLabels = {
   'timesheet.signatureHint': 'Full name',
   'timesheet.submit': 'Submit {timesheet}',
   'timesheet.saved': '{Timesheet} signed',
-  'timesheet.endsOn': 'Ends on {{day}}',
-  'timesheet.worked': 'Worked',
   'timesheet.signedBy': 'Signed by',
   'timesheet.signedOn': 'Signed on',
   'timesheet.checkOutFirst': '{CheckOut} first',

@@ -1,0 +1,39 @@
+import { estimatePay, paidMinutes } from '@rotalight/core/shifts/pay';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../hooks/useAgency';
+import { useLabels } from '../../hooks/useLabels';
+import { colors, radius, space } from '../../styles/tokens';
+import { wordDuration } from '../../utils/wording';
+import { Column, Row } from '../ui/layout';
+import { Text } from '../ui/Text';
+
+type Props = { work: Parameters<typeof estimatePay>[0]; timeZone: string };
+
+export function Totals({ work, timeZone }: Props) {
+  const t = useLabels();
+  const format = useFormat();
+  return (
+    <Row accessible aria-live="polite" wraps style={styles.totals}>
+      <Column>
+        <Text variant="subtitle" color={colors.primaryDark}>
+          {wordDuration(t, paidMinutes(work))}
+        </Text>
+        <Text variant="caption" color={colors.muted}>
+          {format.times(work, timeZone)}
+        </Text>
+      </Column>
+      <Text color={colors.primaryDark}>
+        {t('shift.about', { amount: format.money(estimatePay(work)) })}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: {
+    justifyContent: 'space-between',
+    padding: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.tint,
+  },
+});
