@@ -1,0 +1,94 @@
+import type { Agency } from '@rotalight/core/agency/schemas';
+import { shortText } from '@rotalight/core/api/fields';
+import type { PayRunRow } from '@rotalight/core/pay/payRuns';
+import Big from 'big.js';
+import { z } from 'zod';
+import { amountCell, cell } from '../imports/cells';
+import { dateCell } from '../imports/dateCell';
+import { readCsv } from '../imports/readCsv';
+import { invalidFields } from '../refusals';
+
+const aliases = {
+  email: ['email address', 'worker email', 'employee email'],
+  periodStart: ['start', 'start date', 'from', 'period from'],
+  periodEnd: ['end', 'end date', 'to', 'period to'],
+  gross: ['gross pay', 'total gross'],
+  deductions: ['total deductions'],
+  net: ['net pay'],
+  file: ['file name', 'pdf', 'payslip'],
+};
+
+const MINUS = /(?<=^\D*)[-−]/;
+
+function cellsFor(agency: Agency, workerIds: Map<string, string>) {
+  const date = dateCell(agency.locale);
+  const amount = amountCell(agency);
+  // A tax refund can make deductions negative.
+  const signedAmount = cell(typed => {
+    const size = amount.safeParse(typed.replace(MINUS, '')).data;
+    return size && MINUS.test(typed) ? `-${size}` : size;
+  }, `should be an amount in ${agency.currency}, like 66.14 or -12.00.`);
+
+  return z.object({
+    email: cell(email => workerIds.get(email), 'is not one of your workers.'),
+    periodStart: date,
+    periodEnd: date,
+    gross: amount,
+    deductions: signedAmount,
+    net: amount,
+    file: shortText,
+  });
+}
+
+function checkPeriod({ periodStart, periodEnd }: PayRunRow) {
+  if (periodEnd >= periodStart) return;
+  throw invalidFields({ periodEnd: 'The period ends before it starts.' });
+}
+
+function checkNet({ gross, deductions, net }: PayRunRow) {
+  const expected = new Big(gross).minus(deductions);
+  if (expected.eq(net)) return;
+  throw invalidFields({
+    net: `Gross less deductions is ${expected.toFixed(2)}, not ${net}.`,
+  });
+}
+
+/** A check that refuses a row whose key an earlier row had. */
+function refuseRepeats(
+  column: string,
+  what: string,
+  keyOf: (row: PayRunRow) => string,
+) {
+  const firstRows = new Map<string, number>();
+  return (row: PayRunRow) => {
+    const first = firstRows.get(keyOf(row));
+    if (first) {
+      throw invalidFields({ [column]: `Row ${first} has the same ${what}.` });
+    }
+    firstRows.set(keyOf(row), row.rowNumber);
+  };
+}
+
+export function parsePayRun(
+  csv: string,
+  agency: Agency,
+  workerIds: Map<string, string>,
+): PayRunRow[] {
+  const checks = [
+    checkPeriod,
+    checkNet,
+    refuseRepeats('email', 'worker and period', row =>
+      [row.userId, row.periodStart, row.periodEnd].join(),
+    ),
+    // Or one worker would be sent another's payslip.
+    refuseRepeats('file', 'PDF', row => row.fileName.toLowerCase()),
+  ];
+  const layout = { cells: cellsFor(agency, workerIds), aliases };
+
+  return readCsv(csv, layout, (cells, rowNumber) => {
+    const { email: userId, file: fileName, ...periodAndAmounts } = cells;
+    const row = { rowNumber, userId, ...periodAndAmounts, fileName };
+    for (const check of checks) check(row);
+    return row;
+  }).records;
+}

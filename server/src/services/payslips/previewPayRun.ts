@@ -1,0 +1,28 @@
+import type { CallerContext } from '../../context';
+import { selectAgency } from '../agency/queries';
+import { parsePayRun } from './parsePayRun';
+import { selectAlreadyAdded, selectWorkerIdsByEmail } from './queries';
+import { alreadyAdded, badRows } from './refusals';
+
+/** Reads and checks a pay run's CSV, and stores nothing. */
+export async function previewPayRun(
+  { db, caller }: CallerContext,
+  csv: string,
+) {
+  const rows = parsePayRun(
+    csv,
+    await selectAgency(db, caller.agencyId),
+    await selectWorkerIdsByEmail(db, caller.agencyId),
+  );
+
+  const added = await selectAlreadyAdded(db, rows);
+  if (added.length === rows.length) throw alreadyAdded();
+  if (added.length > 0) {
+    throw badRows(
+      added,
+      'email',
+      'They have a payslip for this period already.',
+    );
+  }
+  return { rows };
+}
