@@ -1,0 +1,24 @@
+import { minutesIn } from '../time/dates';
+import type { Timesheet } from './schemas';
+
+/** Workers round their times, and nobody checks in on the dot. */
+const LEEWAY_MIN = 5;
+
+export type Concern = ReturnType<typeof concernsOf>[number];
+
+/** What a coordinator should look at before approving a timesheet. */
+export function concernsOf({ shift, flags, ...signed }: Timesheet) {
+  const { attendance } = shift;
+  const isLater = (endAt?: string | null, startAt?: string | null) =>
+    Boolean(endAt && startAt && minutesIn({ startAt, endAt }) > LEEWAY_MIN);
+
+  const concerns = [
+    ...flags,
+    ...(attendance?.flags ?? []),
+    attendance?.checkOutAt === null && 'no_check_out',
+    isLater(attendance?.checkInAt, signed.startAt) && 'early_start',
+    isLater(signed.endAt, attendance?.checkOutAt) && 'late_end',
+    signed.breakMin < shift.breakMin && 'short_break',
+  ] as const;
+  return [...new Set(concerns)].filter(concern => concern !== false);
+}
