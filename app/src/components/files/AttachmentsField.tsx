@@ -4,16 +4,20 @@ import X from 'react-native-feather/icons/X';
 import { usePickAttachment } from '../../hooks/useFiles';
 import { useLabels } from '../../hooks/useLabels';
 import type { Attachment } from '../../services/files/attachments';
+import type { ServerFile } from '../../services/files/downloadFile';
 import { colors } from '../../styles/tokens';
 import { Button } from '../ui/Button';
 import { FieldFrame, type FieldProps } from '../ui/FieldFrame';
 import { IconButton } from '../ui/IconButton';
 import { FileRow } from './FileRow';
 
+/** Just picked or, on a record that is being edited, already on the server. */
+export type FormFile = Attachment | (ServerFile & { name: string });
+
 type Props<Values extends FieldValues, Output> = FieldProps<
   Values,
   Output,
-  Attachment[]
+  FormFile[]
 > & { most?: number };
 
 /** The one way to attach files to a form: camera, library or PDF. */
@@ -26,7 +30,7 @@ export function AttachmentsField<Values extends FieldValues, Output>({
   const t = useLabels();
   const pick = usePickAttachment();
   const { field, fieldState } = useController({ control, name });
-  const attachments: Attachment[] = field.value ?? [];
+  const attachments: FormFile[] = field.value ?? [];
 
   async function add() {
     const picked = await pick();
@@ -34,7 +38,7 @@ export function AttachmentsField<Values extends FieldValues, Output>({
   }
 
   // A photo picker names its files with random ids.
-  function nameOf(file: Attachment, index: number) {
+  function nameOf(file: FormFile, index: number) {
     return file.mime === 'application/pdf'
       ? file.name
       : t('file.numbered', { n: index + 1 });

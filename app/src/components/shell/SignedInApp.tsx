@@ -6,6 +6,7 @@ import { AppNavigation } from '../../navigation/AppNavigation';
 import type { Account } from '../../services/account';
 import { LiveUpdates } from '../notifications/LiveUpdates';
 import { UnsentReminder } from '../outbox/UnsentReminder';
+import { ProfileSync } from '../profile/ProfileSync';
 import { AgencyProvider } from './AgencyProvider';
 import { DialogHost } from './DialogHost';
 
@@ -26,6 +27,7 @@ export function SignedInApp({
           </DialogHost>
           <LiveUpdates />
           <UnsentReminder />
+          <ProfileSync />
         </AgencyProvider>
       </QueryClientProvider>
     </AccountContext>
