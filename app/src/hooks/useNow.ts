@@ -7,12 +7,16 @@ function everySecond(tick: () => void) {
   return () => clearInterval(timer);
 }
 
+/** A number that follows from the time. Its component redraws when it changes. */
+export function useFromClock(read: (now: Date) => number): number {
+  const { system } = useDevice();
+  return useSyncExternalStore(everySecond, () => read(system.now()));
+}
+
 /** The time, rounded down to a step. Its component redraws once a step. */
 export function useNow(stepMs = MINUTE_MS): Date {
-  const { system } = useDevice();
-  const nowMs = useSyncExternalStore(
-    everySecond,
-    () => Math.floor(system.now().getTime() / stepMs) * stepMs,
+  const nowMs = useFromClock(
+    now => Math.floor(now.getTime() / stepMs) * stepMs,
   );
   return useMemo(() => new Date(nowMs), [nowMs]);
 }

@@ -10,6 +10,7 @@ import {
   shortText,
   timeZone,
 } from '../api/fields';
+import { welfareInterval } from '../attendance/schemas';
 import { labelProblem } from '../labels/resolve';
 import { geofenceRadius } from '../sites/schemas';
 import { menuItems, modules } from './menu';
@@ -34,7 +35,7 @@ const configSchema = z.strictObject({
   labels: labelsSchema,
   enabledModules: distinct(z.enum(modules)),
   menu: distinct(z.enum(menuItems)),
-  welfareIntervalMin: z.int().min(1).max(720),
+  welfareIntervalMin: welfareInterval,
   geofenceDefaultM: geofenceRadius,
   minRestHours: z.int().min(0).max(48),
   emergencyNumber: phone.nullable(),

@@ -6,6 +6,8 @@ export type ServerControls = {
   /** The clock stands still wherever it is put. */
   setTime(instant: string): Promise<void>;
   passMinutes(minutes: number): Promise<void>;
+  /** Resolves after a whole safety sweep, so a test can show what it didn't do. */
+  sweep(): Promise<void>;
   /** Oldest first. */
   mailsTo(address: string): Promise<Mail[]>;
   setMailDown(isDown: boolean): Promise<void>;

@@ -73,6 +73,9 @@ export async function startTestServer(): Promise<TestServer> {
     filesFolder,
     setTime: instant => change({ now: new Date(instant) }),
     passMinutes: minutes => change({ now: addMinutes(state.now, minutes) }),
+    async sweep() {
+      await Promise.all([first, ...others].map(each => each.sweep()));
+    },
     setMailDown: isMailDown => change({ isMailDown }),
     mailsTo: address =>
       Promise.resolve(mails.filter(mail => mail.to === address)),

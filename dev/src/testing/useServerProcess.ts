@@ -28,6 +28,7 @@ export function useServerProcess(): TestServer {
     filesFolder: '',
     setTime: remote('setTime'),
     passMinutes: remote('passMinutes'),
+    sweep: remote('sweep'),
     mailsTo: remote('mailsTo'),
     setMailDown: remote('setMailDown'),
     errors: remote('errors'),

@@ -3,12 +3,11 @@ import { instant } from '@rotalight/core/api/fields';
 import type { User } from '@rotalight/core/staff/user';
 import { toMs } from '@rotalight/core/time/dates';
 import type { Request } from 'express';
-import { z } from 'zod';
 import type { CallerContext, Context } from '../context';
 import { authenticate } from '../services/auth/authenticate';
-import { parseInput } from '../services/refusals';
 
-const deviceHeaders = z.object({ 'x-device-time': instant.optional() });
+/** One that can't be read counts as none, or it could refuse a call for help. */
+const deviceTime = instant.optional().catch(undefined);
 
 /** Lets a call through when it comes from an active user in one of the roles. */
 export async function guard(
@@ -26,7 +25,7 @@ export async function guard(
     throw new ApiError(403, { code: 'forbidden', message });
   }
 
-  const sentAt = parseInput(deviceHeaders, request.headers)['x-device-time'];
+  const sentAt = deviceTime.parse(request.headers['x-device-time']);
   const clockAheadMs = sentAt ? toMs(sentAt) - receivedAt.getTime() : 0;
   return { ...context, caller, clockAheadMs };
 }

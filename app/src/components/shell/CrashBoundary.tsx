@@ -6,7 +6,13 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Page } from '../ui/Page';
 
-function Crashed({ onRetry }: { onRetry: () => void }) {
+function Crashed({
+  onRetry,
+  children,
+}: {
+  onRetry: () => void;
+  children: ReactNode;
+}) {
   const t = useLabels();
   return (
     <Page>
@@ -16,12 +22,18 @@ function Crashed({ onRetry }: { onRetry: () => void }) {
         hint={t('crash.message')}
       >
         <Button label={t('action.retry')} onPress={onRetry} />
+        {children}
       </EmptyState>
     </Page>
   );
 }
 
-type Props = { crashReporter: CrashReporter; children: ReactNode };
+type Props = {
+  crashReporter: CrashReporter;
+  /** A button that must outlive a crash. */
+  lifeline?: ReactNode;
+  children: ReactNode;
+};
 
 /** The outbox lives outside React, so it keeps sending behind this screen. */
 export class CrashBoundary extends Component<Props> {
@@ -37,6 +49,10 @@ export class CrashBoundary extends Component<Props> {
 
   override render() {
     if (!this.state.hasCrashed) return this.props.children;
-    return <Crashed onRetry={() => this.setState({ hasCrashed: false })} />;
+    return (
+      <Crashed onRetry={() => this.setState({ hasCrashed: false })}>
+        {this.props.lifeline}
+      </Crashed>
+    );
   }
 }

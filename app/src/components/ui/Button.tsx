@@ -14,6 +14,7 @@ const looks = {
   primary: { ink: colors.white, ground: colors.primary },
   soft: { ink: colors.primaryDark, ground: colors.tint },
   plain: { ink: colors.primary, ground: undefined },
+  plainWhite: { ink: colors.white, ground: undefined },
   white: { ink: colors.primaryDark, ground: colors.white },
   danger: { ink: colors.white, ground: colors.danger },
   softDanger: tones.red,
