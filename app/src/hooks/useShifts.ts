@@ -3,15 +3,21 @@ import type { Shift, ShiftDetail } from '@rotalight/core/shifts/schemas';
 import { addDays } from '@rotalight/core/time/dates';
 import { wallClock } from '@rotalight/core/time/zone';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { withQueuedAttendance } from '../services/attendance/withQueuedAttendance';
 import { changePages, findInPages } from '../services/pagedCache';
-import { putMyShift, shiftKeys } from '../services/shifts/shiftCache';
+import { toShiftQuery, type ShiftFilters } from '../services/shifts/filters';
+import {
+  putMyShift,
+  refetchIfRefused,
+  shiftKeys,
+} from '../services/shifts/shiftCache';
 import { useAccount } from './useAccount';
 import { useAgency } from './useAgency';
 import { useOutbox } from './useOutbox';
 import { usePagedQuery } from './usePagedQuery';
 import { useDevice } from './useServices';
+import { useToday } from './useToday';
 
 export const RECENT_DAYS = 42;
 
@@ -41,8 +47,22 @@ export function useMyShifts() {
   });
 }
 
-export function useOpenShifts() {
-  return usePagedQuery<Shift>(shiftKeys.open, '/shifts', { scope: 'open' });
+export function useOpenShifts(filters: ShiftFilters = {}) {
+  const { queryClient } = useAccount();
+  const today = useToday();
+  const query = usePagedQuery<Shift>(shiftKeys.open, '/shifts', {
+    scope: 'open',
+    ...toShiftQuery(filters, today),
+  });
+
+  // Each day, place and filter has a list of its own. Only the newest is kept.
+  const { dataUpdatedAt } = query;
+  useEffect(() => {
+    if (dataUpdatedAt === 0) return;
+    queryClient.removeQueries({ queryKey: shiftKeys.open, type: 'inactive' });
+  }, [queryClient, dataUpdatedAt]);
+
+  return query;
 }
 
 /** Those that the worker asked for and was refused, until each is over. */
@@ -70,9 +90,13 @@ export function useShift(shiftId: string) {
   const { error, refetch } = fetched;
   if (hasCode(error, 'not_found')) return { data: undefined, error, refetch };
 
+  const declined = queryClient
+    .getQueryData<ShiftDetail[]>(shiftKeys.declined)
+    ?.find(shift => shift.id === shiftId);
   const row = findInPages<Shift>(queryClient, shiftKeys.open, shiftId);
   const data =
     fetched.data ??
+    declined ??
     (row && { ...row, checkpoints: [], attendance: null, request: null });
   return { data, error, refetch };
 }
@@ -86,7 +110,9 @@ export function useAcceptShift() {
         shifts.filter(shift => shift.id !== shiftId),
       );
     try {
-      const taken = await api.post<ShiftDetail>(`/shifts/${shiftId}/accept`);
+      const taken = await api
+        .post<ShiftDetail>(`/shifts/${shiftId}/accept`)
+        .catch(refetchIfRefused(queryClient));
       removeRow();
       putMyShift(queryClient, taken);
       return taken;

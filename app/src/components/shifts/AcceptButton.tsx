@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { hasCode } from '@rotalight/core/api/ApiError';
 import type { Shift } from '@rotalight/core/shifts/schemas';
 import Check from 'react-native-feather/icons/Check';
+import { useDialogs } from '../../hooks/useDialogs';
 import { useLabels } from '../../hooks/useLabels';
+import { useRestWarning } from '../../hooks/useRestWarning';
 import { useAcceptShift } from '../../hooks/useShifts';
 import { showToast } from '../../utils/showToast';
 import { Button } from '../ui/Button';
@@ -10,9 +12,15 @@ import { Button } from '../ui/Button';
 export function AcceptButton({ shift }: { shift: Shift }) {
   const t = useLabels();
   const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const restWarning = useRestWarning(shift);
   const acceptShift = useAcceptShift();
 
   async function accept() {
+    if (restWarning) {
+      const question = { ...restWarning, confirmLabel: t('shift.takeAnyway') };
+      if (!(await dialogs.confirm(question))) return;
+    }
     try {
       const { status } = await acceptShift(shift.id);
       showToast(

@@ -1,20 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
+import { metresBetween, type Position } from '@rotalight/core/attendance/fence';
 import type { Shift } from '@rotalight/core/shifts/schemas';
 import { StyleSheet, View } from 'react-native';
-import Slash from 'react-native-feather/icons/Slash';
 import { useFormat } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
 import { colors } from '../../styles/tokens';
+import { wordDistance } from '../../utils/wording';
 import { Card } from '../ui/Card';
-import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { ShiftSummary } from './ShiftSummary';
 import { ShiftTags } from './ShiftTags';
+import { ShiftWarning } from './ShiftWarning';
 
-export function OpenShiftCard({ shift }: { shift: Shift }) {
+type Props = { shift: Shift; seenFrom?: Position };
+
+export function OpenShiftCard({ shift, seenFrom }: Props) {
   const t = useLabels();
   const format = useFormat();
   const navigation = useNavigation();
+  const distance =
+    seenFrom && wordDistance(t, metresBetween(seenFrom, shift.site));
 
   const pay = (
     <View style={styles.pay}>
@@ -34,15 +39,9 @@ export function OpenShiftCard({ shift }: { shift: Shift }) {
 
   return (
     <Card onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}>
-      <ShiftSummary shift={shift} trailing={pay} />
+      <ShiftSummary shift={shift} distance={distance} trailing={pay} />
       <ShiftTags shift={shift} />
-      {shift.blockedReason && (
-        <Notice
-          tone="amber"
-          icon={Slash}
-          message={t(`error.${shift.blockedReason}`)}
-        />
-      )}
+      <ShiftWarning shift={shift} />
     </Card>
   );
 }

@@ -10,18 +10,20 @@ type Props = {
   shift: Pick<Shift, 'role' | 'startAt' | 'endAt'> & {
     site: Pick<Shift['site'], 'name' | 'timeZone'>;
   };
-  trailing: ReactNode;
+  /** How far away the site is, in words. */
+  distance?: string;
+  trailing?: ReactNode;
 };
 
 /** What, where and when, in the site's time. */
-export function ShiftSummary({ shift, trailing }: Props) {
+export function ShiftSummary({ shift, distance, trailing }: Props) {
   const format = useFormat();
   const { name, timeZone } = shift.site;
   return (
     <Summary
       leading={<DateTile date={wallClock(shift.startAt, timeZone).date} />}
       title={shift.role}
-      detail={name}
+      detail={distance ? `${name} · ${distance}` : name}
       trailing={trailing}
     >
       <Text variant="small">{format.times(shift, timeZone)}</Text>

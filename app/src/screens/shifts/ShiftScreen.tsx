@@ -5,6 +5,10 @@ import { ShiftAttendance } from '../../components/attendance/ShiftAttendance';
 import { ReportButton } from '../../components/reports/ReportButton';
 import { Screen } from '../../components/shell/Screen';
 import { AcceptButton } from '../../components/shifts/AcceptButton';
+import { CancelRequestButton } from '../../components/shifts/CancelRequestButton';
+import { ReleaseButton } from '../../components/shifts/ReleaseButton';
+import { RequestNotice } from '../../components/shifts/RequestNotice';
+import { ShiftMap } from '../../components/shifts/ShiftMap';
 import { ShiftStatusPill } from '../../components/shifts/ShiftStatusPill';
 import { ShiftTags } from '../../components/shifts/ShiftTags';
 import { ShiftTerms } from '../../components/shifts/ShiftTerms';
@@ -31,6 +35,13 @@ function MainAction({ shift }: { shift: ShiftDetail }) {
     return (
       <Footer>
         <AcceptButton shift={shift} />
+      </Footer>
+    );
+
+  if (shift.status === 'requested' && shift.request)
+    return (
+      <Footer>
+        <CancelRequestButton request={shift.request} />
       </Footer>
     );
 
@@ -62,6 +73,8 @@ export function ShiftScreen({ route }: StaticScreenProps<{ shiftId: string }>) {
                 <ShiftStatusPill shift={shift} />
               </Row>
               <ShiftTags shift={shift} />
+              <RequestNotice shift={shift} />
+              <ShiftMap site={shift.site} />
               <ShiftTerms shift={shift} />
               <ShiftAttendance shift={shift} />
               {shift.notes ? (
@@ -73,6 +86,7 @@ export function ShiftScreen({ route }: StaticScreenProps<{ shiftId: string }>) {
               ) : null}
               <TimesheetButton shift={shift} />
               <ReportButton shift={shift} />
+              <ReleaseButton shift={shift} />
             </Scroll>
             <MainAction shift={shift} />
           </>

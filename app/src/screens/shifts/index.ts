@@ -1,3 +1,4 @@
+import { ReleaseScreen } from './ReleaseScreen';
 import { ShiftScreen } from './ShiftScreen';
 
-export const shiftScreens = { Shift: ShiftScreen };
+export const shiftScreens = { Shift: ShiftScreen, Release: ReleaseScreen };

@@ -1,3 +1,4 @@
+import { isRefusal } from '@rotalight/core/api/ApiError';
 import type { ShiftDetail } from '@rotalight/core/shifts/schemas';
 import type { QueryClient } from '@tanstack/react-query';
 
@@ -25,6 +26,16 @@ export function changeMyShifts(
   );
   // This also drops a fetch that began before the change, and would undo it.
   void queryClient.invalidateQueries({ queryKey: shiftKeys.all });
+}
+
+/** For `catch`: a refusal means that the phone's shifts are out of date. */
+export function refetchIfRefused(queryClient: QueryClient) {
+  return (error: unknown): never => {
+    if (isRefusal(error)) {
+      void queryClient.invalidateQueries({ queryKey: shiftKeys.all });
+    }
+    throw error;
+  };
 }
 
 export function putMyShift(queryClient: QueryClient, shift: ShiftDetail) {

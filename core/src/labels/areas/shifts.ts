@@ -43,7 +43,6 @@ export const shiftLabels = {
   'shift.request': 'Request',
   'shift.accepted': 'Added to your {schedule}',
   'shift.requested': 'Requested. Your {agency} will confirm it.',
-  'shift.siteAway': '{{site}} · {{distance}}',
   'shift.map': 'Map of {{site}}',
   'shift.fence': '{CheckIn} within {{radius}} of here',
   'shift.shortRest': 'Only {{rest}} of rest between {shifts}',
