@@ -1,3 +1,41 @@
-export const RequestApprovals: (props: {
-  kind: 'take' | 'release';
-}) => null = () => null;
+import type { PendingRequest } from '@rotalight/core/shifts/rota';
+import { fullName } from '@rotalight/core/staff/user';
+import { PagedTable } from '../../components/PagedTable';
+import { ReviewButtons } from '../../components/ReviewButtons';
+import { TwoLines } from '../../components/TwoLines';
+import { useFormat } from '../../hooks/useAgency';
+import { useList } from '../../hooks/useQueries';
+import { ShiftLines, WorkerName } from './cells';
+
+const wording = {
+  take: { name: 'request', empty: 'Nobody is waiting to hear about a shift.' },
+  release: { name: 'release', empty: 'Nobody has asked to be released.' },
+};
+
+export function RequestApprovals({ kind }: Pick<PendingRequest, 'kind'>) {
+  const format = useFormat();
+  const requests = useList<PendingRequest>('/admin/requests', { kind });
+  return (
+    <PagedTable
+      list={requests}
+      columns={{
+        Worker: ({ worker }) => <WorkerName worker={worker} />,
+        Shift: ({ shift }) => <ShiftLines shift={shift} />,
+        ...(kind === 'release' && { Reason: ({ reason }) => reason }),
+        Asked: ({ createdAt }) => (
+          <TwoLines
+            main={format.day(createdAt, 'short')}
+            detail={format.time(createdAt)}
+          />
+        ),
+      }}
+      actions={({ id, worker }) => (
+        <ReviewButtons
+          path={`/admin/requests/${id}/review`}
+          subject={`${fullName(worker)}’s ${wording[kind].name}`}
+        />
+      )}
+      empty={wording[kind].empty}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { Textarea } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import type { RotaShift } from '@rotalight/core/shifts/rota';
+import { fullName } from '@rotalight/core/staff/user';
+import { FormDialog } from '../../components/FormDialog';
+import { api } from '../../services/api';
+import { ShiftLines } from './cells';
+
+type Props = { shift: RotaShift; onClose: () => void };
+
+export function CancelShiftDialog({ shift, onClose }: Props) {
+  const form = useForm({ initialValues: { reason: '' } });
+  return (
+    <FormDialog
+      title="Cancel this shift for good?"
+      form={form}
+      submitLabel="Cancel the shift"
+      isDestructive
+      onSubmit={values => api.post(`/admin/shifts/${shift.id}/cancel`, values)}
+      onClose={onClose}
+    >
+      <ShiftLines shift={shift} />
+      {shift.assignee && (
+        <Textarea
+          label="Reason"
+          description={`${fullName(shift.assignee)} will be told, and will see this.`}
+          data-autofocus
+          {...form.getInputProps('reason')}
+        />
+      )}
+    </FormDialog>
+  );
+}
