@@ -3,6 +3,7 @@ import {
   anAssignedShift,
   aShift,
   aWorker,
+  today,
 } from '@rotalight/dev/testing/builders';
 import { openTab, tap } from '@rotalight/dev/testing/gestures';
 import { aPhone, aPhoneOf } from '@rotalight/dev/testing/phone';
@@ -58,4 +59,32 @@ test('a phone in New York shows a London shift in London’s time, named', async
   phone.setTimeZone('America/New_York');
   await phone.signIn(worker);
   expect(await screen.findByText('09:00–17:00 (London)')).toBeOnTheScreen();
+});
+
+test('too little rest warns first, and doesn’t block', async () => {
+  const { agency, worker } = await anAssignedShift(server);
+  await aShift(agency, {
+    role: 'Porter',
+    startAt: today('20:00'),
+    endAt: today('23:00'),
+  });
+  await aPhoneOf(server, worker);
+  await openTab('Find shifts');
+  await tap(/Porter/);
+  await tap('Accept');
+
+  await screen.findByText('Only 3 h of rest between shifts');
+  await tap('Take it anyway');
+  expect(await screen.findByText('Assigned')).toBeOnTheScreen();
+});
+
+test('a map that fails gives way to the coordinates and radius', async () => {
+  const { worker } = await anAssignedShift(server);
+  const phone = await aPhoneOf(server, worker);
+  phone.setMapFails(true);
+  await openTab('Schedule');
+  await tap(/Assigned/);
+
+  expect(await screen.findByText('51.50000, -0.12000')).toBeOnTheScreen();
+  expect(screen.getByText('Check in within 100 m of here')).toBeOnTheScreen();
 });

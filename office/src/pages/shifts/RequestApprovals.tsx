@@ -21,7 +21,9 @@ export function RequestApprovals({ kind }: Pick<PendingRequest, 'kind'>) {
       columns={{
         Worker: ({ worker }) => <WorkerName worker={worker} />,
         Shift: ({ shift }) => <ShiftLines shift={shift} />,
-        ...(kind === 'release' && { Reason: ({ reason }) => reason }),
+        ...(kind === 'release' && {
+          Reason: ({ reason }: PendingRequest) => reason,
+        }),
         Asked: ({ createdAt }) => (
           <TwoLines
             main={format.day(createdAt, 'short')}

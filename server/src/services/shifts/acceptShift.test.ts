@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { aBlock } from '@rotalight/dev/testing/availability';
 import {
   anAgency,
   aShift,
@@ -76,4 +77,22 @@ test('another agency’s shift is not found', async () => {
   const { shift } = await anOpenShift();
   const outsider = await aWorker(await anAgency(server));
   assert.equal((await accept(outsider, shift)).status, 404);
+});
+
+test('a shift that meets an unavailable block is refused', async () => {
+  const { worker, shift } = await anOpenShift();
+  await aBlock(worker, { startTime: '16:59', endTime: '18:00' });
+  const { status, body } = await accept(worker, shift);
+  assert.deepEqual([status, body.code], [422, 'unavailable']);
+});
+
+test('of overlapping shifts accepted at once, the worker gets one', async () => {
+  const agency = await anAgency(server);
+  const worker = await aWorker(agency);
+  const shifts = await Promise.all([1, 2, 3, 4].map(() => aShift(agency)));
+  const answers = await Promise.all(shifts.map(each => accept(worker, each)));
+  assert.deepEqual(
+    answers.map(answer => answer.status).sort(),
+    [200, 422, 422, 422],
+  );
 });
