@@ -33,7 +33,6 @@ export const theme = createTheme({
     red: toneShades(tones.red),
     grey: toneShades(tones.grey),
   },
-  fontFamily: 'system-ui, sans-serif',
   headings: { fontFamily: 'inherit', fontWeight: '600' },
   defaultRadius: 'md',
   radius: { lg: '12px' },
