@@ -1,12 +1,18 @@
 import type { QueuedWrite } from '@rotalight/core/api/fields';
 import type { LabelKey } from '@rotalight/core/labels/defaults';
 import type { QueryClient } from '@tanstack/react-query';
+import type { System } from '../../device/types';
 import type { Api } from '../api';
 import type { LiveSocket } from '../socket';
 
 export type Lane = 'help' | 'safety' | 'paperwork';
 
-export type Sender = { api: Api; socket: LiveSocket; queryClient: QueryClient };
+export type Sender = {
+  api: Api;
+  socket: LiveSocket;
+  queryClient: QueryClient;
+  system: System;
+};
 
 /** One kind of thing that can wait in the outbox. */
 export type WriteKind<Body extends QueuedWrite> = {

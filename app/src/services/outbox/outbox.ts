@@ -20,7 +20,7 @@ import { outboxDisk } from './outboxDisk';
 import type { Lane, Sender } from './WriteKind';
 import { writeKinds, type Kind, type Write } from './writeKinds';
 
-type Parts = Omit<Sender, 'queryClient'> & {
+type Parts = Pick<Sender, 'api' | 'socket'> & {
   device: Device;
   store: Store;
   userId: string;
@@ -77,7 +77,10 @@ export async function openOutbox({
   async function deliver(write: Write) {
     try {
       await uploadRest(write);
-      await sendBody({ api, socket, queryClient: cache.queryClient }, write);
+      await sendBody(
+        { api, socket, system, queryClient: cache.queryClient },
+        write,
+      );
     } catch (error) {
       if (!isRefusal(error)) throw error;
       const refused = { ...write, refusal: error.body };
