@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { date, freeText, id, instant } from '../api/fields';
-import { pageQuery } from '../api/paging';
+import { date, id, instant } from '../api/fields';
+import { searchQuery } from '../api/paging';
 import { userSchema } from '../staff/user';
 
 export const payRecordSchema = z.object({
@@ -23,9 +23,7 @@ export const payRecordSchema = z.object({
 });
 export type PayRecord = z.infer<typeof payRecordSchema>;
 
-export const payQuerySchema = pageQuery.extend({
+export const payQuerySchema = searchQuery.extend({
   kind: payRecordSchema.shape.kind,
-  /** Part of the worker's name. */
-  search: freeText.optional(),
 });
 export type PayQuery = z.infer<typeof payQuerySchema>;

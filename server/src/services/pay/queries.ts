@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
 import { selectNewestFirst } from '../../database/positions';
+import { andContains } from '../../database/search';
 import { payRecordColumns } from './columns';
 
 type Positioned = PayRecord & { position: string };
@@ -27,7 +28,7 @@ function named(agencyId: string, search: string) {
   return sql`
     select id from users
     where agency_id = ${agencyId}
-      and strpos(lower(first_name || ' ' || last_name), lower(${search})) > 0`;
+      ${andContains(sql`first_name || ' ' || last_name`, search)}`;
 }
 
 export function selectAgencyPay(db: Db, agencyId: string, query: PayQuery) {

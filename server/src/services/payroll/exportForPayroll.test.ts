@@ -28,12 +28,10 @@ async function exportedRows(agency, kind, upTo?) {
 
 const idsOf = records => records.map(record => record.id);
 
-function changeEmployment(worker, type) {
-  return server.query('update users set employment_type = $1 where id = $2', [
-    type,
-    worker.id,
-  ]);
-}
+const changeEmployment = ({ coordinator }, worker, employmentType) =>
+  recordFrom(
+    coordinator.patch(`/admin/staff/${worker.id}`, { employmentType }),
+  );
 
 test('an approved timesheet is exported with its hours and pay', async () => {
   const { agency, worker } = await anEmployee(server);
@@ -130,7 +128,7 @@ test('another agency’s export is a 404', async () => {
 test('a subcontractor turned employee has only uninvoiced work exported', async () => {
   const { agency, worker } = await anInvoice(server);
   const left = await anApprovedDay(agency, worker, '2027-02-23');
-  await changeEmployment(worker, 'employee');
+  await changeEmployment(agency, worker, 'employee');
   assert.deepEqual(idsOf(await exportedRows(agency, 'timesheets')), [left.id]);
 });
 
@@ -139,7 +137,7 @@ test('an employee turned subcontractor has only unexported work to invoice', asy
   await anApprovedDay(agency, worker, '2027-02-22');
   await exportForPayroll(agency, 'timesheets');
   await anApprovedDay(agency, worker, '2027-02-23');
-  await changeEmployment(worker, 'subcontractor');
+  await changeEmployment(agency, worker, 'subcontractor');
 
   const { body } = await agency.coordinator.get('/admin/invoices/due');
 

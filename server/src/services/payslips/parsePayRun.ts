@@ -1,6 +1,7 @@
 import type { Agency } from '@rotalight/core/agency/schemas';
 import { shortText } from '@rotalight/core/api/fields';
 import type { PayRunRow } from '@rotalight/core/pay/payRuns';
+import type { User } from '@rotalight/core/staff/user';
 import Big from 'big.js';
 import { z } from 'zod';
 import { amountCell, cell } from '../imports/cells';
@@ -20,7 +21,12 @@ const aliases = {
 
 const MINUS = /(?<=^\D*)[-−]/;
 
-function cellsFor(agency: Agency, workerIds: Map<string, string>) {
+function cellsFor(agency: Agency, usersByEmail: Map<string, User>) {
+  // Somebody suspended, or no longer an employee, may be owed a last payslip.
+  const workerId = cell(email => {
+    const user = usersByEmail.get(email);
+    return user?.role === 'staff' ? user.id : null;
+  }, 'is not one of your workers.');
   const date = dateCell(agency.locale);
   const amount = amountCell(agency);
   // A tax refund can make deductions negative.
@@ -30,7 +36,7 @@ function cellsFor(agency: Agency, workerIds: Map<string, string>) {
   }, `should be an amount in ${agency.currency}, like 66.14 or -12.00.`);
 
   return z.object({
-    email: cell(email => workerIds.get(email), 'is not one of your workers.'),
+    email: workerId,
     periodStart: date,
     periodEnd: date,
     gross: amount,
@@ -72,7 +78,7 @@ function refuseRepeats(
 export function parsePayRun(
   csv: string,
   agency: Agency,
-  workerIds: Map<string, string>,
+  usersByEmail: Map<string, User>,
 ): PayRunRow[] {
   const checks = [
     checkPeriod,
@@ -83,7 +89,7 @@ export function parsePayRun(
     // Or one worker would be sent another's payslip.
     refuseRepeats('file', 'PDF', row => row.fileName.toLowerCase()),
   ];
-  const layout = { cells: cellsFor(agency, workerIds), aliases };
+  const layout = { cells: cellsFor(agency, usersByEmail), aliases };
 
   return readCsv(csv, layout, (cells, rowNumber) => {
     const { email: userId, file: fileName, ...periodAndAmounts } = cells;

@@ -1,7 +1,8 @@
 import type { CallerContext } from '../../context';
 import { selectAgency } from '../agency/queries';
+import { selectUsersByEmail } from '../staff/queries';
 import { parsePayRun } from './parsePayRun';
-import { selectAlreadyAdded, selectWorkerIdsByEmail } from './queries';
+import { selectAlreadyAdded } from './queries';
 import { alreadyAdded, badRows } from './refusals';
 
 /** Reads and checks a pay run's CSV, and stores nothing. */
@@ -12,7 +13,7 @@ export async function previewPayRun(
   const rows = parsePayRun(
     csv,
     await selectAgency(db, caller.agencyId),
-    await selectWorkerIdsByEmail(db, caller.agencyId),
+    await selectUsersByEmail(db, caller.agencyId),
   );
 
   const added = await selectAlreadyAdded(db, rows);

@@ -13,12 +13,6 @@ function given(rows: PayRunRow[]) {
       deductions numeric, net numeric, "fileId" uuid)`;
 }
 
-export async function selectWorkerIdsByEmail(db: Db, agencyId: string) {
-  const workers = await db.many<{ id: string; email: string }>(sql`
-    select id, email from users where agency_id = ${agencyId} and role = 'staff'`);
-  return new Map(workers.map(({ id, email }) => [email, id]));
-}
-
 /** The rows whose worker has a payslip for that period already. */
 export function selectAlreadyAdded(db: Db, rows: PayRunRow[]) {
   return db.many<Pick<PayRunRow, 'rowNumber'>>(sql`
