@@ -1,1 +1,4 @@
-export const payScreens = {};
+import { PayDocumentScreen } from './PayDocumentScreen';
+import { PayScreen } from './PayScreen';
+
+export const payScreens = { Pay: PayScreen, PayDocument: PayDocumentScreen };
