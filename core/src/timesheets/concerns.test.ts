@@ -36,6 +36,11 @@ test('a break shorter than the rota’s is a concern', () => {
   assert.deepEqual(concerns({ breakMin: 29 }), ['short_break']);
 });
 
+test('hours that miss the rostered ones altogether are a concern', () => {
+  const evening = { startAt: at('18:00'), endAt: at('22:00') };
+  assert.ok(concerns(evening).includes('off_rota'));
+});
+
 test('a missing check-out is a concern', () => {
   assert.deepEqual(concerns({}, { checkOutAt: null }), ['no_check_out']);
 });

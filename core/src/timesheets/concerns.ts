@@ -4,13 +4,19 @@ import type { Timesheet } from './schemas';
 /** Workers round their times, and nobody checks in on the dot. */
 const LEEWAY_MIN = 5;
 
+function isLater(instant?: string | null, than?: string | null): boolean {
+  if (!instant || !than) return false;
+  return minutesIn({ startAt: than, endAt: instant }) > LEEWAY_MIN;
+}
+
 export type Concern = ReturnType<typeof concernsOf>[number];
 
 /** What a coordinator should look at before approving a timesheet. */
 export function concernsOf({ shift, flags, ...signed }: Timesheet) {
   const { attendance } = shift;
-  const isLater = (endAt?: string | null, startAt?: string | null) =>
-    Boolean(endAt && startAt && minutesIn({ startAt, endAt }) > LEEWAY_MIN);
+  const isOffRota =
+    isLater(signed.startAt, shift.endAt) ||
+    isLater(shift.startAt, signed.endAt);
 
   const concerns = [
     ...flags,
@@ -18,6 +24,7 @@ export function concernsOf({ shift, flags, ...signed }: Timesheet) {
     attendance?.checkOutAt === null && 'no_check_out',
     isLater(attendance?.checkInAt, signed.startAt) && 'early_start',
     isLater(signed.endAt, attendance?.checkOutAt) && 'late_end',
+    isOffRota && 'off_rota',
     signed.breakMin < shift.breakMin && 'short_break',
   ] as const;
   return [...new Set(concerns)].filter(concern => concern !== false);

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { timesheetFormSchema, toForm } from '@rotalight/core/timesheets/form';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import AlignLeft from 'react-native-feather/icons/AlignLeft';
 import Coffee from 'react-native-feather/icons/Coffee';
 import Edit3 from 'react-native-feather/icons/Edit3';
@@ -11,7 +11,6 @@ import { useLabels } from '../../hooks/useLabels';
 import { useSignTimesheet } from '../../hooks/useTimesheets';
 import { draftOf } from '../../services/timesheets/contents';
 import type { Entry } from '../../services/timesheets/entries';
-import { showToast } from '../../utils/showToast';
 import { submitForm } from '../../utils/submitForm';
 import { Button } from '../ui/Button';
 import { DateField } from '../ui/DateField';
@@ -38,7 +37,7 @@ export function TimesheetForm({ entry }: { entry: Entry }) {
   const isFromRota = !shift.attendance && !timesheet && !write;
   const submit = submitForm(form, async work => {
     await sign(work);
-    showToast('success', t('timesheet.saved'));
+    AccessibilityInfo.announceForAccessibility(t('timesheet.saved'));
   });
 
   return (

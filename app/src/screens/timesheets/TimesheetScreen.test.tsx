@@ -81,7 +81,7 @@ test('a rejected timesheet shows why, and is corrected from what was sent', asyn
   const first = await signFor(worker, shift, { notes: 'Covered the desk' });
   await reject(agency, first, 'Add your break.');
   await openForm({ worker });
-  await screen.findByText('Rejected: Add your break.');
+  await screen.findByText('Reason: Add your break.');
 
   await typeInto('Break in minutes', '30');
   await signAndSubmit();

@@ -21,7 +21,7 @@ export const timesheetLabels = {
   'timesheet.notYet': 'You can sign this once your {shift} has started.',
   'timesheet.noAttendance':
     'You did not {checkIn}, so these are the planned times. Your {agency} will see that.',
-  'timesheet.rejectedBecause': 'Rejected: {{reason}}',
+  'timesheet.rejectedBecause': 'Reason: {{reason}}',
 
   'timesheet.status.draft': 'Draft',
   'timesheet.status.submitted': 'Submitted',

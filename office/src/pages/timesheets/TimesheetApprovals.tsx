@@ -16,7 +16,7 @@ import { Concerns } from './Concerns';
 function WorkersWords({ words }: { words?: string | null }) {
   if (!words) return null;
   return (
-    <Text size="sm" maw={240} style={{ overflowWrap: 'anywhere' }}>
+    <Text size="sm" maw={180} style={{ overflowWrap: 'anywhere' }}>
       “{words}”
     </Text>
   );
@@ -73,8 +73,12 @@ export function TimesheetApprovals() {
         columns={{
           Worker: row => (
             <Checkbox
-              fw={500}
-              label={fullName(row.worker)}
+              label={
+                <TwoLines
+                  main={fullName(row.worker)}
+                  detail={`${row.shift.role}, ${row.shift.site.name}`}
+                />
+              }
               aria-label={`Select ${nameOf(row)}`}
               checked={selectedIds.includes(row.id)}
               onChange={() => toggle(row.id)}
@@ -82,16 +86,16 @@ export function TimesheetApprovals() {
           ),
           Shift: ({ shift, shift: { site } }) => (
             <TwoLines
-              main={`${format.day(shift.startAt, 'short', site.timeZone)}, ${format.times(shift, site.timeZone)}`}
-              detail={`${shift.role}, ${site.name}`}
+              main={format.day(shift.startAt, 'short', site.timeZone)}
+              detail={format.times(shift, site.timeZone)}
             />
           ),
           Attendance: row => <Attendance timesheet={row} />,
           'Signed for': row => (
             <>
               <TwoLines
-                main={`${dayOf(row)}, ${format.times(row, row.shift.site.timeZone)}`}
-                detail={`${row.breakMin} min break · ${row.signedName}`}
+                main={format.times(row, row.shift.site.timeZone)}
+                detail={`${row.breakMin} min break`}
               />
               <WorkersWords words={row.notes} />
             </>
