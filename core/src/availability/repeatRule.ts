@@ -1,3 +1,4 @@
+import { RRule } from 'rrule';
 import { z } from 'zod';
 import { date } from '../api/fields';
 
@@ -69,3 +70,26 @@ export const repeatRule = z
     const message = ruleProblem(rule);
     if (message) context.addIssue({ code: 'custom', message });
   });
+
+/** A rule's weekdays, and its rhythm: the rule without those or its end. */
+export function splitRule(rule: string) {
+  const parts = rule.split(';');
+  return {
+    rhythm: parts.filter(part => !/^(BYDAY|UNTIL|COUNT)=/.test(part)).join(';'),
+    weekdays: /BYDAY=([A-Z,]+)/.exec(rule)?.[1]?.split(',') ?? [],
+  };
+}
+
+export function joinRule(rhythm: string, weekdays: string[], until: string | null): string {
+  const byDay = weekdayCodes.filter(code => weekdays.includes(code)).join();
+  return [rhythm, byDay && `BYDAY=${byDay}`, until && `UNTIL=${until.replaceAll('-', '')}`]
+    .filter(Boolean)
+    .join(';');
+}
+
+/** Every `n` days, weeks or months. */
+export function periodOf(rule: string) {
+  const { freq, interval: n = 1 } = RRule.parseString(rule);
+  if (freq === RRule.DAILY) return { n, unit: 'day' } as const;
+  return { n, unit: freq === RRule.WEEKLY ? 'week' : 'month' } as const;
+}

@@ -1,0 +1,7 @@
+import { useBlocks } from '../../hooks/useAvailability';
+
+/** Has the blocks on the phone before the schedule is first opened. */
+export function AvailabilityPrefetch() {
+  useBlocks();
+  return null;
+}
