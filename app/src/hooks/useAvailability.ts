@@ -21,10 +21,15 @@ function pathTo(block: Block, { date, isOneDay }: BlockTarget): string {
   return `/availability/${block.id}${isOneDay ? `/days/${date}` : ''}`;
 }
 
-function withoutTarget(blocks: Block[], { block, date, isOneDay }: BlockTarget) {
+function withoutTarget(
+  blocks: Block[],
+  { block, date, isOneDay }: BlockTarget,
+) {
   return blocks.flatMap(each => {
     if (each.id !== block?.id) return each;
-    return isOneDay ? { ...each, skippedDates: [...each.skippedDates, date] } : [];
+    return isOneDay
+      ? { ...each, skippedDates: [...each.skippedDates, date] }
+      : [];
   });
 }
 

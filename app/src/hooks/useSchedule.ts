@@ -21,7 +21,8 @@ export function useSchedule(dates: Dates) {
   const blocks = useBlocks();
   const earlier = useQuery({
     queryKey: [...shiftKeys.all, 'earlier', dates],
-    queryFn: () => api.getAll<ShiftDetail>('/shifts', { scope: 'mine', ...dates }),
+    queryFn: () =>
+      api.getAll<ShiftDetail>('/shifts', { scope: 'mine', ...dates }),
     enabled: isEarlier,
   });
 
@@ -29,7 +30,10 @@ export function useSchedule(dates: Dates) {
     if (!recent.data) return undefined;
     const shifts = [...(earlier.data ?? []), ...recent.data];
     const byId = new Map(shifts.map(shift => [shift.id, shift]));
-    return createPlanner([...byId.values()], showsBlocks ? (blocks.data ?? []) : []);
+    return createPlanner(
+      [...byId.values()],
+      showsBlocks ? (blocks.data ?? []) : [],
+    );
   }, [recent.data, earlier.data, blocks.data, showsBlocks]);
 
   return {

@@ -38,7 +38,7 @@ function latestMonthlyStart({ length }: Repeat, firstDay: number, day: number) {
 function latestStart(repeat: Repeat, firstDay: number, day: number) {
   if (repeat.unit === 'month') return latestMonthlyStart(repeat, firstDay, day);
   const intoCycle = (day - firstDay) % repeat.length;
-  const start = repeat.starts.findLast(each => each <= intoCycle);
+  const start = repeat.starts.filter(each => each <= intoCycle).pop();
   return start === undefined ? firstDay : day - intoCycle + start;
 }
 

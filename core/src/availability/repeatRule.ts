@@ -80,9 +80,17 @@ export function splitRule(rule: string) {
   };
 }
 
-export function joinRule(rhythm: string, weekdays: string[], until: string | null): string {
+export function joinRule(
+  rhythm: string,
+  weekdays: string[],
+  until: string | null,
+): string {
   const byDay = weekdayCodes.filter(code => weekdays.includes(code)).join();
-  return [rhythm, byDay && `BYDAY=${byDay}`, until && `UNTIL=${until.replaceAll('-', '')}`]
+  return [
+    rhythm,
+    byDay && `BYDAY=${byDay}`,
+    until && `UNTIL=${until.replaceAll('-', '')}`,
+  ]
     .filter(Boolean)
     .join(';');
 }

@@ -1,7 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useAgency';
 import { useToday } from '../../hooks/useToday';
-import { monthOf, weekOf, weeksOfMonth, type CalendarView } from '../../services/schedule/calendar';
+import {
+  monthOf,
+  weekOf,
+  weeksOfMonth,
+  type CalendarView,
+} from '../../services/schedule/calendar';
 import type { Planner } from '../../services/schedule/dayPlan';
 import { colors, size, space } from '../../styles/tokens';
 import { Column } from '../ui/layout';
@@ -20,7 +25,8 @@ export function CalendarGrid({ view, chosen, planOn, onChoose }: Props) {
   const today = useToday();
   const chosenWeek = weekOf(chosen);
   const weeks = view === 'week' ? [chosenWeek] : weeksOfMonth(chosen);
-  const isShown = (date: string) => view === 'week' || monthOf(date) === monthOf(chosen);
+  const isShown = (date: string) =>
+    view === 'week' || monthOf(date) === monthOf(chosen);
 
   return (
     <View style={styles.grid}>

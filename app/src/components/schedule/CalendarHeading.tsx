@@ -4,7 +4,12 @@ import ChevronRight from 'react-native-feather/icons/ChevronRight';
 import { useFormat } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
 import { useToday } from '../../hooks/useToday';
-import { monthOf, turnPage, weekOf, type CalendarView } from '../../services/schedule/calendar';
+import {
+  monthOf,
+  turnPage,
+  weekOf,
+  type CalendarView,
+} from '../../services/schedule/calendar';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/layout';
@@ -23,7 +28,10 @@ export function CalendarHeading({ view, chosen, onChoose }: Props) {
   const format = useFormat();
   const today = useToday();
   const week = weekOf(chosen);
-  const showsToday = view === 'week' ? week.dates.includes(today) : monthOf(chosen) === monthOf(today);
+  const showsToday =
+    view === 'week'
+      ? week.dates.includes(today)
+      : monthOf(chosen) === monthOf(today);
 
   return (
     <Row gap="xs">
@@ -34,10 +42,17 @@ export function CalendarHeading({ view, chosen, onChoose }: Props) {
       />
       <Row fills gap="xs" style={styles.title}>
         <Text variant="bodyStrong" role="heading" aria-live="polite" isCentred>
-          {view === 'week' ? wordDates(format, week) : format.date(chosen, 'month')}
+          {view === 'week'
+            ? wordDates(format, week)
+            : format.date(chosen, 'month')}
         </Text>
         {!showsToday && (
-          <Button look="plain" isSmall label={t('schedule.today')} onPress={() => onChoose(null)} />
+          <Button
+            look="plain"
+            isSmall
+            label={t('schedule.today')}
+            onPress={() => onChoose(null)}
+          />
         )}
       </Row>
       <IconButton

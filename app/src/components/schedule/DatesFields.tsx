@@ -32,10 +32,19 @@ export function DatesFields({ form }: { form: BlockForm }) {
   return (
     <Row wraps style={styles.pair}>
       <View style={styles.field}>
-        <DateField control={control} name="fromDate" label={t('availability.fromDate')} />
+        <DateField
+          control={control}
+          name="fromDate"
+          label={t('availability.fromDate')}
+        />
       </View>
       <View style={styles.field}>
-        <DateField control={control} name="toDate" label={t('availability.toDate')} earliest={fromDate} />
+        <DateField
+          control={control}
+          name="toDate"
+          label={t('availability.toDate')}
+          earliest={fromDate}
+        />
       </View>
     </Row>
   );

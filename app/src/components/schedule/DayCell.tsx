@@ -2,7 +2,12 @@ import { StyleSheet } from 'react-native';
 import Check from 'react-native-feather/icons/Check';
 import { useFormat } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
-import { availabilityOf, isConfirmed, isRequested, type DayPlan } from '../../services/schedule/dayPlan';
+import {
+  availabilityOf,
+  isConfirmed,
+  isRequested,
+  type DayPlan,
+} from '../../services/schedule/dayPlan';
 import { colors, radius, size, space, tones } from '../../styles/tokens';
 import { Glyph } from '../ui/Glyph';
 import { Row } from '../ui/layout';
@@ -31,7 +36,8 @@ export function DayCell({ plan, isToday, isChosen, onPress }: Props) {
   const availability = availabilityOf(plan);
   const hasShift = plan.shifts.some(isConfirmed);
   const hasRequest = plan.shifts.some(isRequested);
-  const { ink, ground } = looks[isChosen ? 'chosen' : (availability ?? 'plain')];
+  const { ink, ground } =
+    looks[isChosen ? 'chosen' : (availability ?? 'plain')];
   const dotColor = isChosen ? ink : colors.primary;
 
   const spoken = [
@@ -47,7 +53,11 @@ export function DayCell({ plan, isToday, isChosen, onPress }: Props) {
       aria-label={spoken.filter(Boolean).join(', ')}
       accessibilityState={{ selected: isChosen }}
       onPress={onPress}
-      style={[styles.cell, { backgroundColor: ground }, isToday && styles.today]}
+      style={[
+        styles.cell,
+        { backgroundColor: ground },
+        isToday && styles.today,
+      ]}
     >
       <Text
         variant={isToday || isChosen ? 'smallStrong' : 'small'}
@@ -59,7 +69,9 @@ export function DayCell({ plan, isToday, isChosen, onPress }: Props) {
       <Row gap="xs" style={styles.marks}>
         {hasShift && <ShiftDot color={dotColor} />}
         {hasRequest && <ShiftDot color={dotColor} isRequest />}
-        {availability === 'available' && <Glyph icon={Check} color={ink} size={space.md} />}
+        {availability === 'available' && (
+          <Glyph icon={Check} color={ink} size={space.md} />
+        )}
       </Row>
     </Touchable>
   );

@@ -6,6 +6,7 @@ import { useFeedChanges } from '../../hooks/useCalendarFeed';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLabels } from '../../hooks/useLabels';
 import { useDevice } from '../../hooks/useServices';
+import { Problem } from '../../services/problem';
 import { colors } from '../../styles/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -32,9 +33,11 @@ export function FeedLink({ url }: { url: string }) {
 
   // Many Android phones have no app that opens a webcal link.
   const subscribe = () =>
-    system.openUrl(url.replace(/^https?:/, 'webcal:')).catch((cause: unknown) => {
-      throw new Problem('feed.noCalendarApp', cause);
-    });
+    system
+      .openUrl(url.replace(/^https?:/, 'webcal:'))
+      .catch((cause: unknown) => {
+        throw new Problem('feed.noCalendarApp', cause);
+      });
 
   return (
     <>
@@ -43,7 +46,12 @@ export function FeedLink({ url }: { url: string }) {
           <Text variant="small" color={colors.muted} selectable>
             {url}
           </Text>
-          <Button look="soft" icon={Share2} label={t('feed.share')} onPress={() => shareText(url)} />
+          <Button
+            look="soft"
+            icon={Share2}
+            label={t('feed.share')}
+            onPress={() => shareText(url)}
+          />
         </Card>
         <Text variant="small" color={colors.muted}>
           {t('feed.otherCalendars')}
@@ -52,8 +60,17 @@ export function FeedLink({ url }: { url: string }) {
         <Notice tone="blue" icon={Clock} message={t('feed.delay')} />
       </Scroll>
       <Footer>
-        <Button icon={Calendar} label={t('feed.subscribe')} onPress={subscribe} />
-        <Button look="softDanger" isSmall label={t('feed.revoke')} onPress={revoke} />
+        <Button
+          icon={Calendar}
+          label={t('feed.subscribe')}
+          onPress={subscribe}
+        />
+        <Button
+          look="softDanger"
+          isSmall
+          label={t('feed.revoke')}
+          onPress={revoke}
+        />
       </Footer>
     </>
   );

@@ -24,14 +24,23 @@ export function HoursFields({ control }: Pick<BlockForm, 'control'>) {
       {!isAllDay.value && (
         <Row style={styles.pair}>
           <Column fills>
-            <DateField control={control} name="startTime" mode="time" label={t('availability.startTime')} />
+            <DateField
+              control={control}
+              name="startTime"
+              mode="time"
+              label={t('availability.startTime')}
+            />
           </Column>
           <Column fills>
             <DateField
               control={control}
               name="endTime"
               mode="time"
-              label={t(end < start ? 'availability.endTimeNextDay' : 'availability.endTime')}
+              label={t(
+                end < start
+                  ? 'availability.endTimeNextDay'
+                  : 'availability.endTime',
+              )}
             />
           </Column>
         </Row>

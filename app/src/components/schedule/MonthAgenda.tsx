@@ -13,7 +13,9 @@ type Props = { chosen: string; planOn: Planner };
 export function MonthAgenda({ chosen, planOn }: Props) {
   const t = useLabels();
   const week = weekOf(chosen);
-  const later = week.dates.filter(date => date > chosen).flatMap(date => planOn(date).shifts);
+  const later = week.dates
+    .filter(date => date > chosen)
+    .flatMap(date => planOn(date).shifts);
 
   return (
     <>

@@ -19,7 +19,10 @@ const usualRhythms = [
 
 export function RepeatFields({ control }: Pick<BlockForm, 'control'>) {
   const t = useLabels();
-  const [rhythm, fromDate, toDate] = useWatch({ control, name: ['rhythm', 'fromDate', 'toDate'] });
+  const [rhythm, fromDate, toDate] = useWatch({
+    control,
+    name: ['rhythm', 'fromDate', 'toDate'],
+  });
   // A block made through the API may have a rhythm of its own.
   const rhythms = [...new Set([...usualRhythms, rhythm])];
 
@@ -36,7 +39,13 @@ export function RepeatFields({ control }: Pick<BlockForm, 'control'>) {
         <WeekdaysField control={control} fromDate={fromDate} />
       )}
       {rhythm !== '' && (
-        <DateField control={control} name="until" label={t('availability.until')} earliest={fromDate} isOptional />
+        <DateField
+          control={control}
+          name="until"
+          label={t('availability.until')}
+          earliest={fromDate}
+          isOptional
+        />
       )}
     </>
   );

@@ -6,7 +6,13 @@ type Props = { isRequest?: boolean; color?: string };
 /** Filled for a shift, and hollow for one that is only requested. */
 export function ShiftDot({ isRequest, color = colors.primary }: Props) {
   return (
-    <View style={[styles.dot, { borderColor: color }, !isRequest && { backgroundColor: color }]} />
+    <View
+      style={[
+        styles.dot,
+        { borderColor: color },
+        !isRequest && { backgroundColor: color },
+      ]}
+    />
   );
 }
 

@@ -9,9 +9,14 @@ import { EmptyState } from '../ui/EmptyState';
 import { DayAgenda } from './DayAgenda';
 import { WeekTotal } from './WeekTotal';
 
-type Props = { chosen: string; planOn: Planner };
+type Props = {
+  chosen: string;
+  planOn: Planner;
+  onChoose: (date: string) => void;
+};
 
-export function WeekAgenda({ chosen, planOn }: Props) {
+/** The week's total, and its days from the chosen one on. */
+export function WeekAgenda({ chosen, planOn, onChoose }: Props) {
   const t = useLabels();
   const canFindShifts = useIsModuleOn('findShifts');
   const week = weekOf(chosen);
@@ -19,9 +24,17 @@ export function WeekAgenda({ chosen, planOn }: Props) {
 
   if (plans.length === 0) {
     return (
-      <EmptyState icon={Calendar} title={t('schedule.emptyWeek')} hint={t('home.noShiftsHint')}>
+      <EmptyState
+        icon={Calendar}
+        title={t('schedule.emptyWeek')}
+        hint={t('home.noShiftsHint')}
+      >
         {canFindShifts && (
-          <Button look="soft" label={t('findShifts')} onPress={() => openTab('findShifts')} />
+          <Button
+            look="soft"
+            label={t('findShifts')}
+            onPress={() => openTab('findShifts')}
+          />
         )}
       </EmptyState>
     );
@@ -29,9 +42,20 @@ export function WeekAgenda({ chosen, planOn }: Props) {
   return (
     <>
       <WeekTotal week={week} planOn={planOn} />
-      {plans.map(plan => (
-        <DayAgenda key={plan.date} plan={plan} />
-      ))}
+      {plans.some(plan => plan.date < chosen) && (
+        <Button
+          look="plain"
+          isSmall
+          label={t('schedule.wholeWeek')}
+          onPress={() => onChoose(week.from)}
+        />
+      )}
+      <DayAgenda plan={planOn(chosen)} />
+      {plans
+        .filter(plan => plan.date > chosen)
+        .map(plan => (
+          <DayAgenda key={plan.date} plan={plan} />
+        ))}
     </>
   );
 }

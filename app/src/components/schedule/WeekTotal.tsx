@@ -3,7 +3,11 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
 import type { Week } from '../../services/schedule/calendar';
-import { isConfirmed, isRequested, type Planner } from '../../services/schedule/dayPlan';
+import {
+  isConfirmed,
+  isRequested,
+  type Planner,
+} from '../../services/schedule/dayPlan';
 import { colors, radius, space } from '../../styles/tokens';
 import { wordDuration } from '../../utils/wording';
 import { Column, Row } from '../ui/layout';

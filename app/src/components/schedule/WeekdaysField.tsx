@@ -20,7 +20,11 @@ export function WeekdaysField({ control, fromDate }: Props) {
   const weekdays = weekdaysAround(fromDate).filter(({ isOwn }) => !isOwn);
 
   return (
-    <FieldFrame label={t('availability.alsoOn', { weekday: format.date(fromDate, 'weekday') })}>
+    <FieldFrame
+      label={t('availability.alsoOn', {
+        weekday: format.date(fromDate, 'weekday'),
+      })}
+    >
       <Row wraps gap="xs">
         {weekdays.map(({ code, date }) => {
           const isOn = field.value.includes(code);
@@ -33,7 +37,11 @@ export function WeekdaysField({ control, fromDate }: Props) {
               onPress={() => field.onChange(isOn ? others : [...others, code])}
               style={[styles.weekday, isOn && styles.on]}
             >
-              <Text variant="smallStrong" color={isOn ? colors.white : colors.primaryDark} isCentred>
+              <Text
+                variant="smallStrong"
+                color={isOn ? colors.white : colors.primaryDark}
+                isCentred
+              >
                 {format.date(date, 'weekday')}
               </Text>
             </Touchable>

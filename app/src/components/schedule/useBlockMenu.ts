@@ -53,7 +53,8 @@ export function useBlockMenu(block: Block, date: string) {
 
     const isOneDay = action === 'editDay' || action === 'removeDay';
     const target = { block, date, isOneDay };
-    if (action.startsWith('edit')) return navigation.navigate('Availability', target);
+    if (action.startsWith('edit'))
+      return navigation.navigate('Availability', target);
 
     if (action === 'removeRepeat' && !(await confirmRemovingRepeat())) return;
     await changes.remove(target);

@@ -21,7 +21,9 @@ export function useClashWarning(edited: Block | undefined) {
     if (terms.kind === 'available') return true;
 
     const skippedDates = edited ? stillSkipped(edited, terms) : [];
-    const blocksOver = overlapFinder([{ ...terms, repeat: repeatOf(terms), skippedDates }]);
+    const blocksOver = overlapFinder([
+      { ...terms, repeat: repeatOf(terms), skippedDates },
+    ]);
     const clashes = shifts
       .filter(shift => isUpcoming(shift, now) || isRunning(shift))
       .filter(shift => blocksOver(shift).length > 0)

@@ -27,15 +27,27 @@ export function wordRepeat(t: Translate, format: Format, block: Block): string {
     .map(({ date }) => format.date(date, 'weekday'))
     .join(', ');
   const every = wordRhythm(t, rhythm);
-  const repeat = names ? t('repeat.on', { repeat: every, weekdays: names }) : every;
+  const repeat = names
+    ? t('repeat.on', { repeat: every, weekdays: names })
+    : every;
   const until = block.repeat?.until;
-  return until ? t('repeat.until', { repeat, date: format.date(until, 'medium') }) : repeat;
+  return until
+    ? t('repeat.until', { repeat, date: format.date(until, 'medium') })
+    : repeat;
 }
 
 /** All day, or 22:00–06:00 Sat */
-export function wordHours(t: Translate, format: Format, block: Block, date: string): string {
+export function wordHours(
+  t: Translate,
+  format: Format,
+  block: Block,
+  date: string,
+): string {
   if (!block.startTime) return t('availability.allDay');
   const spanOn = spanReader()(block);
   const { startMs, endMs } = spanOn(dayNumber(date));
-  return format.times({ startAt: new Date(startMs), endAt: new Date(endMs) }, block.timeZone);
+  return format.times(
+    { startAt: new Date(startMs), endAt: new Date(endMs) },
+    block.timeZone,
+  );
 }

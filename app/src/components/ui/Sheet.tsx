@@ -47,12 +47,21 @@ export function Sheet({ title, canSwipeAway, onClose, children }: Props) {
         onClose={onClose}
       >
         <BottomSheetScrollView>
-          <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+          <View
+            style={[
+              styles.content,
+              { paddingBottom: insets.bottom + space.lg },
+            ]}
+          >
             <Row style={styles.heading}>
               <Text variant="heading" role="heading">
                 {title}
               </Text>
-              <IconButton icon={X} label={t('action.close')} onPress={onClose} />
+              <IconButton
+                icon={X}
+                label={t('action.close')}
+                onPress={onClose}
+              />
             </Row>
             {children}
           </View>

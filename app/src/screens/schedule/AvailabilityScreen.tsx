@@ -1,5 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import { blockKind } from '@rotalight/core/availability/schemas';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -17,7 +20,11 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLabels } from '../../hooks/useLabels';
 import { useDevice } from '../../hooks/useServices';
-import { blockFormSchema, firstChoices, type BlockTarget } from '../../services/schedule/blockForm';
+import {
+  blockFormSchema,
+  firstChoices,
+  type BlockTarget,
+} from '../../services/schedule/blockForm';
 import { showToast } from '../../utils/showToast';
 import { submitForm } from '../../utils/submitForm';
 import WifiOff from 'react-native-feather/icons/WifiOff';
@@ -55,9 +62,14 @@ export function AvailabilityScreen({ route }: StaticScreenProps<BlockTarget>) {
       canSwipeAway={!isDirty}
       onClose={() => navigation.goBack()}
     >
-      {!isOnline && <Notice tone="amber" icon={WifiOff} message={t('error.unreachable')} />}
+      {!isOnline && (
+        <Notice tone="amber" icon={WifiOff} message={t('error.unreachable')} />
+      )}
       <Segments
-        options={blockKind.options.map(value => ({ value, label: t(`availability.${value}`) }))}
+        options={blockKind.options.map(value => ({
+          value,
+          label: t(`availability.${value}`),
+        }))}
         chosen={kind.value}
         onChoose={kind.onChange}
       />

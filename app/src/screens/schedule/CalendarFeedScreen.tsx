@@ -21,8 +21,15 @@ export function CalendarFeedScreen() {
             <FeedLink url={url} />
           ) : (
             <Scroll>
-              <EmptyState icon={Calendar} title={t('feed.invitation')} hint={t('feed.explanation')}>
-                <Button label={t('feed.create')} onPress={() => changes.create()} />
+              <EmptyState
+                icon={Calendar}
+                title={t('feed.invitation')}
+                hint={t('feed.explanation')}
+              >
+                <Button
+                  label={t('feed.create')}
+                  onPress={() => changes.create()}
+                />
               </EmptyState>
             </Scroll>
           )

@@ -25,7 +25,10 @@ import { useIsModuleOn } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
 import { useSchedule } from '../../hooks/useSchedule';
 import { useToday } from '../../hooks/useToday';
-import { aroundMonth, type CalendarView } from '../../services/schedule/calendar';
+import {
+  aroundMonth,
+  type CalendarView,
+} from '../../services/schedule/calendar';
 import { colors } from '../../styles/tokens';
 
 const views: CalendarView[] = ['month', 'week'];
@@ -50,7 +53,10 @@ export function ScheduleScreen() {
             <>
               <Column gap="xs">
                 <Segments
-                  options={views.map(value => ({ value, label: t(`schedule.${value}`) }))}
+                  options={views.map(value => ({
+                    value,
+                    label: t(`schedule.${value}`),
+                  }))}
                   chosen={view}
                   onChoose={setView}
                 />
@@ -59,10 +65,15 @@ export function ScheduleScreen() {
                 {view === 'month' && <Legend />}
               </Column>
               {schedule.hasGaps && (
-                <Notice tone="amber" icon={AlertCircle} message={t('schedule.incomplete')} onPress={schedule.refetch} />
+                <Notice
+                  tone="amber"
+                  icon={AlertCircle}
+                  message={t('schedule.incomplete')}
+                  onPress={schedule.refetch}
+                />
               )}
               {schedule.isFetchingEarlier && <Loading />}
-<Agenda chosen={chosen} planOn={planOn} />
+              <Agenda {...calendar} planOn={planOn} />
               <DeclinedRequests />
               <MenuRow
                 icon={Link}
@@ -80,7 +91,9 @@ export function ScheduleScreen() {
           <Button
             icon={Plus}
             label={t('availability.set')}
-            onPress={() => navigation.navigate('Availability', { date: chosen })}
+            onPress={() =>
+              navigation.navigate('Availability', { date: chosen })
+            }
           />
         </Footer>
       )}

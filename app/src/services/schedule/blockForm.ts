@@ -1,6 +1,15 @@
 import { date, says, timeOfDay } from '@rotalight/core/api/fields';
-import { joinRule, periodOf, splitRule, weekdayCodes } from '@rotalight/core/availability/repeatRule';
-import { blockKind, blockTermsSchema, type Block } from '@rotalight/core/availability/schemas';
+import {
+  joinRule,
+  periodOf,
+  splitRule,
+  weekdayCodes,
+} from '@rotalight/core/availability/repeatRule';
+import {
+  blockKind,
+  blockTermsSchema,
+  type Block,
+} from '@rotalight/core/availability/schemas';
 import { addDays } from '@rotalight/core/time/dates';
 import { z } from 'zod';
 import { weekOf } from './calendar';
@@ -33,8 +42,14 @@ export function weekdaysAround(ownDate: string) {
 }
 
 /** Only a single day that repeats by the week can fall on other weekdays too. */
-export function offersWeekdays({ rhythm, fromDate, toDate }: Pick<BlockChoices, 'rhythm' | 'fromDate' | 'toDate'>) {
-  return rhythm !== '' && periodOf(rhythm).unit === 'week' && fromDate === toDate;
+export function offersWeekdays({
+  rhythm,
+  fromDate,
+  toDate,
+}: Pick<BlockChoices, 'rhythm' | 'fromDate' | 'toDate'>) {
+  return (
+    rhythm !== '' && periodOf(rhythm).unit === 'week' && fromDate === toDate
+  );
 }
 
 function weekdaysOf(choices: BlockChoices): string[] {
@@ -55,14 +70,20 @@ function termsOf(choices: BlockChoices): z.input<typeof blockTermsSchema> {
 }
 
 export const blockFormSchema = choicesSchema
-  .refine(({ rhythm, until, fromDate }) => !rhythm || !until || until >= fromDate, {
-    path: ['until'],
-    ...says('invalid.repeatEndsBefore'),
-  })
+  .refine(
+    ({ rhythm, until, fromDate }) => !rhythm || !until || until >= fromDate,
+    {
+      path: ['until'],
+      ...says('invalid.repeatEndsBefore'),
+    },
+  )
   .transform(termsOf)
   .pipe(blockTermsSchema);
 
-export function firstChoices(target: BlockTarget, phoneZone: string): BlockChoices {
+export function firstChoices(
+  target: BlockTarget,
+  phoneZone: string,
+): BlockChoices {
   const { block } = target;
   const whole = target.isOneDay ? undefined : block;
   const fromDate = whole?.fromDate ?? target.date;

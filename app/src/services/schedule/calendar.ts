@@ -43,6 +43,6 @@ export function aroundMonth(date: string): Dates {
 
 export function turnPage(view: CalendarView, date: string, pages: number) {
   return view === 'week'
-    ? addDays(date, pages * 7)
+    ? addDays(weekOf(date).from, pages * 7)
     : dateOf(addMonths(parseISO(date), pages));
 }

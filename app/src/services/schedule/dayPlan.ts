@@ -15,7 +15,9 @@ export function createPlanner(shifts: ShiftDetail[], blocks: Block[]): Planner {
     shiftsByDate.set(date, [...(shiftsByDate.get(date) ?? []), shift]);
   }
   const finders = [...blocks]
-    .sort((one, other) => (one.startTime ?? '').localeCompare(other.startTime ?? ''))
+    .sort((one, other) =>
+      (one.startTime ?? '').localeCompare(other.startTime ?? ''),
+    )
     .map(block => ({ block, occurrenceOn: occurrenceFinder(block) }));
 
   return date => {

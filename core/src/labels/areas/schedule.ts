@@ -9,9 +9,11 @@ export const scheduleLabels = {
   'schedule.emptyDay': 'Nothing on this day',
   'schedule.emptyWeek': 'Nothing in this week',
   'schedule.laterInWeek': 'Later in the week',
+  'schedule.wholeWeek': 'Show the whole week',
   'schedule.weekTotal': 'Week of {{dates}}',
   'schedule.plusRequested': 'Plus {{duration}} requested, about {{amount}}',
-  'schedule.incomplete': 'Some of your {schedule} could not be loaded. Tap to try again.',
+  'schedule.incomplete':
+    'Some of your {schedule} could not be loaded. Tap to try again.',
 
   'availability.set': 'Set {availability}',
   'availability.edit': 'Edit {availability}',
@@ -64,8 +66,10 @@ export const scheduleLabels = {
   'feed.delay':
     'Calendars can take a day to catch up. Your {schedule} here always comes first.',
   'feed.subscribe': 'Subscribe',
-  'feed.otherCalendars': 'For Google Calendar or Outlook, copy the link and add it on their website, as a calendar from a web address.',
-  'feed.noCalendarApp': 'No app on this phone can subscribe. Copy the link instead.',
+  'feed.otherCalendars':
+    'For Google Calendar or Outlook, copy the link and add it on their website, as a calendar from a web address.',
+  'feed.noCalendarApp':
+    'No app on this phone can subscribe. Copy the link instead.',
   'feed.share': 'Share or copy the link',
   'feed.revoke': 'Turn off the link',
   'feed.revokeTitle': 'Turn off this link?',
