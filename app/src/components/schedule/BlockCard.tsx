@@ -25,16 +25,21 @@ export function BlockCard({ block, date }: { block: Block; date: string }) {
   const openMenu = useBlockMenu(block, date);
   const { fromDate: from, toDate: to } = block;
   const range = from === to ? null : wordDates(format, { from, to });
+  const when = block.repeat ? wordRepeat(t, format, block) : range;
 
   return (
     <Card onPress={openMenu}>
       <Summary
         leading={<IconTile {...tiles[block.kind]} />}
         title={t(`availability.${block.kind}`)}
-        detail={block.repeat ? wordRepeat(t, format, block) : range}
         trailing={<Glyph icon={MoreHorizontal} color={colors.muted} />}
       >
         <Text variant="small">{wordHours(t, format, block, date)}</Text>
+        {when ? (
+          <Text variant="small" color={colors.muted}>
+            {when}
+          </Text>
+        ) : null}
       </Summary>
     </Card>
   );

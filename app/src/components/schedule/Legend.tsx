@@ -31,5 +31,5 @@ export function Legend() {
 }
 
 const styles = StyleSheet.create({
-  legend: { justifyContent: 'center' },
+  legend: { justifyContent: 'center', marginHorizontal: -space.lg },
 });

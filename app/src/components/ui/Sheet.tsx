@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.white,
   },
-  handle: { alignItems: 'center', paddingTop: space.sm },
+  handle: { alignItems: 'center', paddingVertical: space.sm },
   grip: {
     width: size.tile,
     height: space.xs,

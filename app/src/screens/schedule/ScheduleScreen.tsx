@@ -61,17 +61,17 @@ export function ScheduleScreen() {
                   onChoose={setView}
                 />
                 <CalendarHeading {...calendar} />
+                {schedule.hasGaps && (
+                  <Notice
+                    tone="amber"
+                    icon={AlertCircle}
+                    message={t('schedule.incomplete')}
+                    onPress={schedule.refetch}
+                  />
+                )}
                 <CalendarGrid {...calendar} planOn={planOn} />
                 {view === 'month' && <Legend />}
               </Column>
-              {schedule.hasGaps && (
-                <Notice
-                  tone="amber"
-                  icon={AlertCircle}
-                  message={t('schedule.incomplete')}
-                  onPress={schedule.refetch}
-                />
-              )}
               {schedule.isFetchingEarlier && <Loading />}
               <Agenda {...calendar} planOn={planOn} />
               <DeclinedRequests />
