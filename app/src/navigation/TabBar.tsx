@@ -4,6 +4,7 @@ import { CountBadge } from '../components/ui/CountBadge';
 import { Glyph } from '../components/ui/Glyph';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
+import { useLabels } from '../hooks/useLabels';
 import { colors, radius, size, space } from '../styles/tokens';
 import type { TabParams } from './Tabs';
 import { useDestinations } from './useDestinations';
@@ -12,6 +13,7 @@ import { useDestinations } from './useDestinations';
 const MOST_TEXT_SCALE = 1.3;
 
 export function TabBar({ state, insets }: BottomTabBarProps) {
+  const t = useLabels();
   const destinations = useDestinations();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -25,6 +27,9 @@ export function TabBar({ state, insets }: BottomTabBarProps) {
           <Touchable
             key={route.key}
             role="tab"
+            aria-label={
+              count ? t('unread.named', { name: label, n: count }) : undefined
+            }
             aria-selected={isCurrent}
             onPress={open}
             style={styles.tab}

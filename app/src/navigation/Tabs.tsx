@@ -1,12 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useAgency } from '../hooks/useAgency';
+import { ChatScreen } from '../screens/chat/ChatScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { FindShiftsScreen } from '../screens/shifts/FindShiftsScreen';
 import { TabBar } from './TabBar';
 
 /** Named as their entries in the menu are. */
-export type TabParams = Record<'home' | 'schedule' | 'findShifts', undefined>;
+export type TabParams = Record<
+  'home' | 'schedule' | 'findShifts' | 'chat',
+  undefined
+>;
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -23,6 +27,9 @@ export function Tabs() {
       )}
       {enabledModules.includes('findShifts') && (
         <Tab.Screen name="findShifts" component={FindShiftsScreen} />
+      )}
+      {enabledModules.includes('chat') && (
+        <Tab.Screen name="chat" component={ChatScreen} />
       )}
     </Tab.Navigator>
   );

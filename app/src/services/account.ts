@@ -1,26 +1,45 @@
 import type { TokenKeeper } from '@rotalight/core/auth/tokenKeeper';
 import type { Device } from '../device/types';
 import type { Store } from '../store/store';
-import { agencyKey } from './agency';
 import { createApi } from './api';
 import { openCache } from './cache';
+import { createReadReceipts } from './notifications/readReceipts';
 import { openOutbox } from './outbox/outbox';
-import { createConnection } from './socket';
+import { keepCacheLive } from './push/keepCacheLive';
+import type { createSocketPush } from './push/socketPush';
+import { createConnection, type createSocket } from './socket';
 
-export type AppParts = { device: Device; apiUrl: string; store: Store };
+/** The two ways in which the server speaks first. */
+export type Channels = {
+  createSocket: typeof createSocket;
+  createPush: typeof createSocketPush;
+};
+
+export type AppParts = {
+  device: Device;
+  apiUrl: string;
+  store: Store;
+  channels: Channels;
+};
 export type Account = Awaited<ReturnType<typeof openAccount>>;
 
 /** Everything that belongs to one signed-in user, and ends with their sign-in. */
 export async function openAccount(
-  { device, apiUrl, store }: AppParts,
+  { device, apiUrl, store, channels }: AppParts,
   userId: string,
   tokens: TokenKeeper,
 ) {
   const api = createApi(apiUrl, device.system, tokens);
   const cache = await openCache(device, userId);
-  const connection = createConnection(apiUrl, tokens, device.crashReporter);
   const { queryClient } = cache;
-  const { socket } = connection;
+  const socket = channels.createSocket(apiUrl);
+  const connection = createConnection(socket, tokens, device.crashReporter);
+  const push = channels.createPush({ device, api, socket });
+  const readReceipts = createReadReceipts(
+    api,
+    queryClient,
+    device.crashReporter,
+  );
   const outbox = await openOutbox({
     device,
     store,
@@ -33,20 +52,18 @@ export async function openAccount(
   /** Sends what is waiting and fetches what may have changed. */
   function catchUp() {
     outbox.sendNow();
+    readReceipts.sendNow();
     connection.connectNow();
     void queryClient.invalidateQueries({}, { cancelRefetch: false });
   }
 
   socket.on('connect', catchUp);
-  socket.on(
-    'config.changed',
-    () => void queryClient.invalidateQueries({ queryKey: agencyKey }),
-  );
+  keepCacheLive(queryClient, socket, push);
   const watches = [
     device.system.watchForeground(isInFront => isInFront && catchUp()),
     // A socket takes most of a minute to notice a lost signal by itself.
     device.connectivity.watch(isOnline =>
-      isOnline ? catchUp() : socket.disconnect(),
+      isOnline ? catchUp() : connection.drop(),
     ),
   ];
   catchUp();
@@ -57,10 +74,13 @@ export async function openAccount(
     tokens,
     queryClient,
     socket,
+    push,
     outbox,
+    readReceipts,
     close() {
       watches.forEach(stop => stop());
       outbox.close();
+      readReceipts.close();
       connection.close();
       cache.stopSaving();
     },

@@ -1,10 +1,10 @@
-import {
-  ApiError,
-  unreachable,
-  type ApiErrorBody,
-} from '@rotalight/core/api/ApiError';
+import { ApiError, unreachable } from '@rotalight/core/api/ApiError';
 import type { TokenKeeper } from '@rotalight/core/auth/tokenKeeper';
-import type { ClientEvents, ServerEvents } from '@rotalight/core/live/events';
+import type {
+  ClientEvents,
+  ServerEvents,
+  SocketError,
+} from '@rotalight/core/live/events';
 import { SECOND_MS } from '@rotalight/core/time/dates';
 import { io, type Socket } from 'socket.io-client';
 import type { CrashReporter } from '../device/types';
@@ -13,23 +13,27 @@ import { retrying } from './retrying';
 const LONGEST_WAIT_MS = 30 * SECOND_MS;
 
 export type LiveSocket = Socket<ServerEvents, ClientEvents>;
-type HandshakeError = Error & { data?: ApiErrorBody & { status: number } };
+type HandshakeError = Error & { data?: SocketError };
 
 /**
- * The one socket. socket.io's own reconnection is off: it gives up when the
- * server refuses or closes a socket, which is what an expired token gets.
+ * socket.io's own reconnection is off: it gives up when the server refuses or
+ * closes a socket, which is what an expired token gets.
  */
-export function createConnection(
-  apiUrl: string,
-  tokens: TokenKeeper,
-  crashReporter: CrashReporter,
-) {
-  const socket: LiveSocket = io(apiUrl, {
+export function createSocket(apiUrl: string): LiveSocket {
+  return io(apiUrl, {
     transports: ['websocket'],
     autoConnect: false,
     reconnection: false,
     forceNew: true,
   });
+}
+
+/** Keeps the one socket open, with a fresh token each time. */
+export function createConnection(
+  socket: LiveSocket,
+  tokens: TokenKeeper,
+  crashReporter: CrashReporter,
+) {
   let isClosed = false;
 
   function handshake(token: string) {
@@ -62,8 +66,9 @@ export function createConnection(
   socket.on('disconnect', connecting.runNow);
 
   return {
-    socket,
     connectNow: connecting.runNow,
+    /** A socket closed in mid-handshake would say nothing, and never be retried. */
+    drop: () => socket.connected && socket.disconnect(),
     close() {
       isClosed = true;
       connecting.stop();

@@ -83,7 +83,7 @@ export const newConversationSchema = conversationSchema.pick({
 export type NewConversation = z.infer<typeof newConversationSchema>;
 
 export const conversationQuerySchema = pageQuery.extend({
-  /** Part of the worker's name. */
+  /** Part of the worker's name or address. */
   search: freeText.optional(),
   unread: z.stringbool().optional(),
 });

@@ -51,14 +51,16 @@ export async function aChat(server: TestServer) {
       const call = coordinator.get(`/admin/conversations/${id}/messages`);
       return (await recordFrom<Page<Message>>(call)).items;
     },
-    /** Fills it with "Message 1", "Message 2" and so on, which no socket hears of. */
+    /** Adds messages that no socket hears of, named "Message 7" by their place. */
     fillWith: (count: number) =>
       server.query(
-        `with counted as (update conversations set last_position = $3 where id = $1)
+        `with counted as (
+          update conversations set last_position = last_position + $3
+          where id = $1 returning last_position)
         insert into messages (id, conversation_id, position, sender_id,
           is_from_staff, body, sent_at, device_at)
         select gen_random_uuid(), $1, n, $2, false, 'Message ' || n, $4, $4
-        from generate_series(1, $3::int) n`,
+        from counted, generate_series(last_position - $3 + 1, last_position) n`,
         [id, coordinator.id, count, START_TIME],
       ),
   };

@@ -1,5 +1,7 @@
 import { afterEach } from '@jest/globals';
 import { App } from '@rotalight/app/App';
+import type { Channels } from '@rotalight/app/services/account';
+import { createSocket } from '@rotalight/app/services/socket';
 import { render, screen } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { createTestDevice } from '../standIns/testDevice';
@@ -7,6 +9,7 @@ import { places } from './builders';
 import { newestCode } from './client';
 import { tap, typeInto } from './gestures';
 import { createNetwork } from './network';
+import { nextEvent } from './sockets';
 import type { TestServer } from './TestServer';
 import { START_TIME } from './time';
 
@@ -14,7 +17,7 @@ const openNetworks: { close(): void }[] = [];
 afterEach(() => openNetworks.splice(0).forEach(network => network.close()));
 
 /** A phone at the usual site, with the app running and nobody signed in. */
-export async function aPhone(server: TestServer) {
+export async function aPhone(server: TestServer, channels?: Partial<Channels>) {
   const { device, controls } = createTestDevice();
   const network = await createNetwork(server.url);
   openNetworks.push(network);
@@ -22,7 +25,7 @@ export async function aPhone(server: TestServer) {
   controls.setPosition(places.onSite);
 
   const launch = () =>
-    render(createElement(App, { device, apiUrl: network.url }));
+    render(createElement(App, { device, apiUrl: network.url, channels }));
   launch();
 
   return {
@@ -60,8 +63,29 @@ export async function aPhone(server: TestServer) {
   };
 }
 
-export async function aPhoneOf(server: TestServer, worker: { email: string }) {
-  const phone = await aPhone(server);
+export async function aPhoneOf(
+  server: TestServer,
+  worker: { email: string },
+  channels?: Partial<Channels>,
+) {
+  const phone = await aPhone(server, channels);
   await phone.signIn(worker);
+  return phone;
+}
+
+/** Waits for the phone's socket too, so that it hears whatever happens next. */
+export async function aConnectedPhoneOf(
+  server: TestServer,
+  worker: { email: string },
+) {
+  let connected: Promise<unknown> | undefined;
+  const phone = await aPhoneOf(server, worker, {
+    createSocket(apiUrl) {
+      const socket = createSocket(apiUrl);
+      connected ??= nextEvent(socket, 'connect');
+      return socket;
+    },
+  });
+  await connected;
   return phone;
 }

@@ -1,10 +1,11 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import ArrowLeft from 'react-native-feather/icons/ArrowLeft';
 import Menu from 'react-native-feather/icons/Menu';
 import { useLabels } from '../../hooks/useLabels';
 import { size, space } from '../../styles/tokens';
+import { Bell } from '../notifications/Bell';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -40,7 +41,10 @@ export function Header({ title, isTab, mark, action }: Props) {
           {title}
         </Text>
       </Row>
-      <View style={styles.action}>{action}</View>
+      <Row gap="xs" style={styles.action}>
+        {action}
+        {isTab && <Bell />}
+      </Row>
     </Row>
   );
 }

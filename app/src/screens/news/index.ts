@@ -1,1 +1,4 @@
-export const newsScreens = {};
+import { NewsItemScreen } from './NewsItemScreen';
+import { NewsScreen } from './NewsScreen';
+
+export const newsScreens = { News: NewsScreen, NewsItem: NewsItemScreen };

@@ -1,1 +1,3 @@
-export const notificationScreens = {};
+import { NotificationsScreen } from './NotificationsScreen';
+
+export const notificationScreens = { Notifications: NotificationsScreen };

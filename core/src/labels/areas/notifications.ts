@@ -23,7 +23,8 @@ export const notificationLabels = {
   'notifications.emptyHint':
     'What your {agency} decides about your {shifts} and {pay} will show here.',
 
-  'unread.count': '{{name}}, {{n}} unread',
+  'unread.count': '{{n}} unread',
+  'unread.named': '{{name}}, {{n}} unread',
   'unread.mark': 'New',
   'unread.markAll': 'Mark all as read',
 };

@@ -9,6 +9,7 @@ import { z } from 'zod';
 import type { Caller } from '../../context';
 import type { Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
+import { andContains } from '../../database/search';
 import { includes, messageColumns } from './columns';
 
 const sortKey = z.tuple([instant, id]);
@@ -47,7 +48,7 @@ export async function selectConversations(
   const waiting = unreadMessages({ isFromStaff: caller.role !== 'staff' });
   const rows = await db.many<Conversation>(sql`
     ${conversationsOf(caller)}
-    ${search ? sql`and strpos(lower(${workerName}), lower(${search})) > 0` : empty}
+    ${andContains(sql`${workerName} || ' ' || users.email`, search)}
     ${unread ? sql`and exists (select from ${waiting})` : empty}
     ${before ? sql`and (active_at, conversations.id) < (${before[0]}, ${before[1]})` : empty}
     order by active_at desc, conversations.id desc
