@@ -1,0 +1,38 @@
+import { TextInput } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import type {
+  Conversation,
+  NewConversation,
+} from '@rotalight/core/chat/schemas';
+import { useNavigate } from 'react-router';
+import { FormDialog } from '../../components/FormDialog';
+import { api } from '../../services/api';
+
+type Props = { beside: Conversation; onClose: () => void };
+
+export function NewConversationDialog({ beside, onClose }: Props) {
+  const navigate = useNavigate();
+  const form = useForm({ initialValues: { userId: beside.userId, title: '' } });
+
+  async function start(values: NewConversation) {
+    const { id } = await api.post<Conversation>('/admin/conversations', values);
+    await navigate(`?conversation=${id}`);
+  }
+
+  return (
+    <FormDialog
+      title={`New conversation with ${beside.workerName}`}
+      form={form}
+      submitLabel="Start"
+      onSubmit={start}
+      onClose={onClose}
+    >
+      <TextInput
+        label="Title"
+        description="The worker sees it in their list, such as Payroll."
+        data-autofocus
+        {...form.getInputProps('title')}
+      />
+    </FormDialog>
+  );
+}
