@@ -4,6 +4,7 @@ import type {
   BankDetails,
 } from '@rotalight/core/bank/schemas';
 import { useQuery } from '@tanstack/react-query';
+import { showSaved } from '../services/showSaved';
 import { useAccount } from './useAccount';
 
 const bankKey = ['bank'];
@@ -21,7 +22,7 @@ export function useChangeBank() {
   const { api, queryClient } = useAccount();
   return async (details: BankChange) => {
     const change = await api.put<BankDetails>('/profile/bank', details);
-    queryClient.setQueryData<BankAccounts>(bankKey, known => ({
+    showSaved<BankAccounts>(queryClient, bankKey, known => ({
       active: known?.active ?? null,
       change,
     }));

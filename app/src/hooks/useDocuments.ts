@@ -7,6 +7,7 @@ import { wallClock } from '@rotalight/core/time/zone';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { uploadNow, type Attachment } from '../services/files/attachments';
+import { showSaved } from '../services/showSaved';
 import { useAccount } from './useAccount';
 import { useAgency } from './useAgency';
 import { useNow } from './useNow';
@@ -52,7 +53,7 @@ export function useAddDocument() {
       id: file.id,
       fileId: file.id,
     });
-    queryClient.setQueryData<RightToWorkDoc[]>(documentsKey, (known = []) => [
+    showSaved<RightToWorkDoc[]>(queryClient, documentsKey, (known = []) => [
       added,
       ...known.filter(each => each.id !== added.id),
     ]);

@@ -1,6 +1,7 @@
 import type { Passkey } from '@rotalight/core/passkeys/schemas';
 import { useQuery } from '@tanstack/react-query';
 import { addPasskey } from '../services/passkeys';
+import { showSaved } from '../services/showSaved';
 import { passkeyOfferEnded } from '../store/session';
 import { showToast } from '../utils/showToast';
 import { useAccount } from './useAccount';
@@ -26,7 +27,7 @@ export function useAddPasskey() {
   return useRecentSignIn(async () => {
     const added = await addPasskey(api, device);
     if (!added) return;
-    queryClient.setQueryData<Passkey[]>(passkeysKey, (known = []) => [
+    showSaved<Passkey[]>(queryClient, passkeysKey, (known = []) => [
       ...known,
       added,
     ]);
@@ -39,7 +40,7 @@ export function useRemovePasskey() {
   const { api, queryClient } = useAccount();
   return async (id: string) => {
     await api.delete(`/profile/passkeys/${id}`);
-    queryClient.setQueryData<Passkey[]>(passkeysKey, known =>
+    showSaved<Passkey[]>(queryClient, passkeysKey, known =>
       known?.filter(passkey => passkey.id !== id),
     );
   };

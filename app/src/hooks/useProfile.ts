@@ -5,6 +5,7 @@ import type {
   ProfileItem,
 } from '@rotalight/core/profile/schemas';
 import { useQuery } from '@tanstack/react-query';
+import { showSaved } from '../services/showSaved';
 import { useAccount } from './useAccount';
 
 const profileKey = ['profile'];
@@ -21,7 +22,8 @@ export function useProfileChanges() {
   const { api, queryClient } = useAccount();
 
   function changeItems(change: (items: ProfileItem[]) => ProfileItem[]) {
-    queryClient.setQueryData<Profile>(
+    showSaved<Profile>(
+      queryClient,
       profileKey,
       profile => profile && { ...profile, items: change(profile.items) },
     );
@@ -29,7 +31,7 @@ export function useProfileChanges() {
 
   async function saveDetails(details: PersonalDetails) {
     const profile = await api.put<Profile>('/profile', details);
-    queryClient.setQueryData(profileKey, profile);
+    showSaved(queryClient, profileKey, () => profile);
   }
 
   async function saveItem(id: string, details: ItemDetails) {

@@ -19,7 +19,7 @@ export function personalFacts(profile: Profile, format: Format): Fact[] {
     },
     {
       label: 'profile.address',
-      value: address && addressLines(address).join(', '),
+      value: address && addressLines(address).join('\n'),
     },
   ];
   return profile.employmentType === 'subcontractor'

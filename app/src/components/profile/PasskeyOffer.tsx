@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Key from 'react-native-feather/icons/Key';
+import { useIsModuleOn } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
 import { useAddPasskey, usePasskeys } from '../../hooks/usePasskeys';
 import { useServices, useStoreState } from '../../hooks/useServices';
@@ -12,16 +14,17 @@ import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/layout';
 import { Summary } from '../ui/Summary';
 import { Text } from '../ui/Text';
-import { useIsModuleOn } from '../../hooks/useAgency';
 
 function Offer() {
   const t = useLabels();
   const { store } = useServices();
   const hasNone = usePasskeys().data?.length === 0;
   const add = useAddPasskey();
+  const isFocused = useIsFocused();
 
   if (!hasNone) return null;
-  if (add.needsSignIn) {
+  // Under another screen, it would still take Android's back button.
+  if (add.needsSignIn && isFocused) {
     return (
       <Card>
         <SignInAgain action={add} />

@@ -1,6 +1,5 @@
 import type { CodeProof, SignIn } from '@rotalight/core/auth/schemas';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import Lock from 'react-native-feather/icons/Lock';
 import { useAccount } from '../../hooks/useAccount';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -10,11 +9,8 @@ import type { GuardedAction } from '../../hooks/useRecentSignIn';
 import { useSendCode } from '../../hooks/useSendCode';
 import { useServices } from '../../hooks/useServices';
 import { Problem } from '../../services/problem';
-import { colors } from '../../styles/tokens';
 import { Button } from '../ui/Button';
-import { IconTile } from '../ui/IconTile';
-import { Column } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { EmptyState } from '../ui/EmptyState';
 import { CodeForm } from './CodeForm';
 import { PasskeyButton } from './PasskeyButton';
 
@@ -51,16 +47,11 @@ export function SignInAgain({ action }: { action: GuardedAction }) {
     );
   }
   return (
-    <Column gap="md">
-      <Column gap="sm" style={styles.explanation}>
-        <IconTile icon={Lock} />
-        <Text variant="heading" role="heading" isCentred>
-          {t('signInAgain.title')}
-        </Text>
-        <Text variant="small" color={colors.muted} isCentred>
-          {t('signInAgain.hint')}
-        </Text>
-      </Column>
+    <EmptyState
+      icon={Lock}
+      title={t('signInAgain.title')}
+      hint={t('signInAgain.hint')}
+    >
       <Button label={t('signIn.sendCode')} onPress={() => sendCode(email)} />
       {hasPasskey && <PasskeyButton onSignIn={finish} />}
       <Button
@@ -69,10 +60,6 @@ export function SignInAgain({ action }: { action: GuardedAction }) {
         label={t('action.cancel')}
         onPress={action.giveUp}
       />
-    </Column>
+    </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  explanation: { alignItems: 'center' },
-});

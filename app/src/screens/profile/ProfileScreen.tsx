@@ -44,7 +44,10 @@ function Sections({ profile }: { profile: Profile }) {
         <Column fills>
           <Text variant="subtitle">{fullName(profile)}</Text>
           <Text variant="small" color={colors.muted}>
-            {t(`profile.${profile.employmentType}`)} · {agency.name}
+            {t(`profile.${profile.employmentType}`)}
+          </Text>
+          <Text variant="small" color={colors.muted}>
+            {agency.name}
           </Text>
         </Column>
       </Row>

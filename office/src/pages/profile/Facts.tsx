@@ -11,7 +11,12 @@ export function Facts({ facts }: { facts: Fact[] }) {
           <Text component="dt" size="sm" c="dimmed">
             {labels[label]}
           </Text>
-          <Text component="dd" size="sm" fw={500}>
+          <Text
+            component="dd"
+            size="sm"
+            fw={500}
+            style={{ whiteSpace: 'pre-line' }}
+          >
             {value ?? 'Not given'}
           </Text>
         </div>

@@ -4,6 +4,7 @@ import { createAuthenticator } from '@rotalight/dev/standIns/test/authenticator'
 import { anAgency, aWorker } from '@rotalight/dev/testing/builders';
 import { eventually } from '@rotalight/dev/testing/eventually';
 import { useTestServer } from '@rotalight/dev/testing/useTestServer';
+import { isoBase64URL, isoCBOR } from '@simplewebauthn/server/helpers';
 import request from 'supertest';
 
 const IPHONE = 'https://localhost';
@@ -93,6 +94,22 @@ test('a colleague can’t remove a passkey', async () => {
 test('a passkey made for another site is not added', async () => {
   const { added } = await aWorkerWithPasskey('https://example.com');
   assert.equal(added.code, 'passkey_refused');
+});
+
+test('an attestation with certificates is refused unread', async () => {
+  const worker = await aWorker(await anAgency(server));
+  const { body: options } = await worker.post('/profile/passkeys/options');
+  const made = createAuthenticator().register(options, IPHONE);
+  made.response.attestationObject = isoBase64URL.fromBuffer(
+    isoCBOR.encode(
+      new Map([
+        ['fmt', 'packed'],
+        ['attStmt', new Map([['x5c', []]])],
+      ]),
+    ),
+  );
+  const { body } = await worker.post('/profile/passkeys', made);
+  assert.equal(body.message, 'Send no attestation.');
 });
 
 test('adding a passkey needs a recent sign-in', async () => {
