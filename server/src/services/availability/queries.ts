@@ -44,7 +44,14 @@ function reaches({ from, to }: Dates) {
   return sql`last_date >= ${from} and from_date <= ${to}`;
 }
 
-export function selectUnavailableBlocks(
+/** One id, and not a list of one, so that PostgreSQL plans this only once. */
+export function selectUnavailableBlocks(db: Db, userId: string, dates: Dates) {
+  return db.many<BlockDays & BlockTimes>(sql`
+    select ${timingColumns} from availability_blocks
+    where user_id = ${userId} and kind = 'unavailable' and ${reaches(dates)}`);
+}
+
+export function selectUnavailableBlocksOfMany(
   db: Db,
   userIds: string[],
   dates: Dates,

@@ -4,7 +4,10 @@ import {
 } from '@rotalight/core/availability/overlap';
 import { addDays, toMs, type Period } from '@rotalight/core/time/dates';
 import type { Db } from '../../database/database';
-import { selectUnavailableBlocks } from './queries';
+import {
+  selectUnavailableBlocks,
+  selectUnavailableBlocksOfMany,
+} from './queries';
 
 function datesAround(periods: Period[]) {
   const start = Math.min(...periods.map(period => toMs(period.startAt)));
@@ -22,11 +25,7 @@ export async function findUnavailableShifts<Shift extends Period>(
   shifts: Shift[],
 ): Promise<Set<Shift>> {
   if (shifts.length === 0) return new Set();
-  const blocks = await selectUnavailableBlocks(
-    db,
-    [userId],
-    datesAround(shifts),
-  );
+  const blocks = await selectUnavailableBlocks(db, userId, datesAround(shifts));
   if (blocks.length === 0) return new Set();
 
   const blocksOver = overlapFinder(blocks);
@@ -39,7 +38,7 @@ export async function findUnavailableWorkers(
   userIds: string[],
   shift: Period,
 ): Promise<Set<string>> {
-  const blocks = await selectUnavailableBlocks(
+  const blocks = await selectUnavailableBlocksOfMany(
     db,
     userIds,
     datesAround([shift]),

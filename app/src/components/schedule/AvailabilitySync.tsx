@@ -1,7 +1,7 @@
 import { useBlocks } from '../../hooks/useAvailability';
 
 /** Has the blocks on the phone before the schedule is first opened. */
-export function AvailabilityPrefetch() {
+export function AvailabilitySync() {
   useBlocks();
   return null;
 }
