@@ -39,16 +39,7 @@ export function AssignDialog({ shift, onClose }: Props) {
     api.post(`/admin/shifts/${shift.id}/assign`, { assigneeId }).then(onClose);
 
   const action = (candidate: Candidate) =>
-    isHolder(candidate) ? (
-      <ActionButton
-        size="xs"
-        variant="light"
-        color="red"
-        action={() => assign(null)}
-      >
-        Unassign
-      </ActionButton>
-    ) : (
+    !isHolder(candidate) && (
       <ActionButton
         size="xs"
         aria-label={`Assign ${fullName(candidate)}`}
@@ -64,8 +55,17 @@ export function AssignDialog({ shift, onClose }: Props) {
       <Stack>
         <Group justify="space-between">
           <ShiftLines shift={shift} />
-          <SearchBox label="Search by name" onSearch={setSearch} />
+          {shift.assignee && (
+            <ActionButton
+              variant="light"
+              color="red"
+              action={() => assign(null)}
+            >
+              Unassign {fullName(shift.assignee)}
+            </ActionButton>
+          )}
         </Group>
+        <SearchBox label="Search by name" onSearch={setSearch} />
         <PagedTable
           list={candidates}
           columns={{

@@ -26,7 +26,7 @@ export function RequestApprovals({ kind }: Pick<PendingRequest, 'kind'>) {
         }),
         Asked: ({ createdAt }) => (
           <TwoLines
-            main={format.day(createdAt, 'short')}
+            main={format.day(createdAt, 'dayMonth')}
             detail={format.time(createdAt)}
           />
         ),

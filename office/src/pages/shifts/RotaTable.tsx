@@ -71,7 +71,7 @@ export function RotaTable({ list }: { list: List<RotaShift> }) {
         Shift: ({ role, site, loneWorker }) => (
           <TwoLines
             main={role}
-            detail={loneWorker ? `${site.name}, alone` : site.name}
+            detail={loneWorker ? `${site.name}, lone working` : site.name}
           />
         ),
         Rate: ({ payRate, rateUnit }) => (

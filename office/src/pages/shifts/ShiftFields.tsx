@@ -83,7 +83,7 @@ export function ShiftFields<Values extends ShiftValues>({
           {...form.getInputProps('rateUnit')}
         />
         <NumberInput
-          label="Unpaid break (minutes)"
+          label="Break (minutes)"
           min={0}
           allowDecimal={false}
           hideControls

@@ -6,20 +6,25 @@ type Props = {
   days: string[];
   /** Only for the days that have shifts, once they are known. */
   counts: RotaDay[] | undefined;
+  /** Null for the whole week. */
   chosen: string | null;
   onChoose: (day: string | null) => void;
 };
 
-function Filled({ count }: { count: RotaDay | undefined }) {
-  if (!count)
-    return (
-      <Text span size="xs" c="dimmed">
-        No shifts
-      </Text>
-    );
-  const { shifts, unfilled } = count;
-  return (
-    <Text span size="xs" c={unfilled > 0 ? 'amber' : 'green'}>
+function Filled({ counts }: { counts: RotaDay[] }) {
+  const shifts = counts.reduce((sum, day) => sum + day.shifts, 0);
+  const unfilled = counts.reduce((sum, day) => sum + day.unfilled, 0);
+  return shifts === 0 ? (
+    <Text span size="xs" c="dimmed">
+      No shifts
+    </Text>
+  ) : (
+    <Text
+      span
+      size="xs"
+      c={unfilled > 0 ? 'amber' : 'green'}
+      style={{ whiteSpace: 'normal' }}
+    >
       {shifts - unfilled} of {shifts} filled
     </Text>
   );
@@ -28,8 +33,8 @@ function Filled({ count }: { count: RotaDay | undefined }) {
 export function WeekDays({ days, counts, chosen, onChoose }: Props) {
   const format = useFormat();
   return (
-    <SimpleGrid cols={{ base: 2, xs: 4, md: 7 }} spacing="xs">
-      {days.map(day => (
+    <SimpleGrid cols={{ base: 2, xs: 4, lg: 8 }} spacing="xs">
+      {[null, ...days].map(day => (
         <Button
           key={day}
           h={64}
@@ -37,12 +42,14 @@ export function WeekDays({ days, counts, chosen, onChoose }: Props) {
           variant={day === chosen ? 'light' : 'default'}
           bd={day === chosen ? '2px solid blue' : undefined}
           aria-pressed={day === chosen}
-          onClick={() => onChoose(day === chosen ? null : day)}
+          onClick={() => onChoose(day)}
         >
-          <Stack component="span" gap={6}>
-            {format.date(day, 'short')}
+          <Stack component="span" gap={4}>
+            {day ? format.date(day, 'short') : 'Whole week'}
             {counts && (
-              <Filled count={counts.find(({ date }) => date === day)} />
+              <Filled
+                counts={counts.filter(({ date }) => !day || date === day)}
+              />
             )}
           </Stack>
         </Button>

@@ -29,8 +29,11 @@ export function startingBetween({ from, to }: Pick<ShiftQuery, 'from' | 'to'>) {
   return sql`${notBefore} ${notAfter}`;
 }
 
-/** By great circle, on the sphere that `metresBetween` measures on. */
-function sitesNear(agencyId: string, { lat, lng, withinKm }: ShiftQuery) {
+/** Their ids. Distance is by great circle, on the sphere that `metresBetween` measures on. */
+export function sitesNear(
+  agencyId: string,
+  { lat, lng, withinKm }: ShiftQuery,
+) {
   return sql`array(
     select id from sites
     where agency_id = ${agencyId} and 6371.0088 * acos(least(1, greatest(-1,

@@ -54,6 +54,14 @@ test('an unavailable worker can’t be assigned', async () => {
   assert.equal(body.code, 'unavailable');
 });
 
+test('a suspended worker can’t be assigned', async () => {
+  const agency = await anAgency(server);
+  const { id } = await aWorker(agency);
+  await agency.coordinator.patch(`/admin/staff/${id}`, { status: 'suspended' });
+  const { body } = await assign(agency, await aShift(agency), id);
+  assert.equal(body.code, 'worker_suspended');
+});
+
 test('swapping two overlapping shifts at once is refused, with no deadlock', async () => {
   const { agency, worker, shift } = await anAssignedShift(server);
   const other = await aWorker(agency);
