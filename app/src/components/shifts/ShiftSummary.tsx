@@ -6,6 +6,8 @@ import { DateTile } from '../ui/DateTile';
 import { Summary } from '../ui/Summary';
 import { Text } from '../ui/Text';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 type Props = {
   shift: Pick<Shift, 'role' | 'startAt' | 'endAt'> & {
     site: Pick<Shift['site'], 'name' | 'timeZone'>;
@@ -19,11 +21,12 @@ type Props = {
 export function ShiftSummary({ shift, distance, trailing }: Props) {
   const format = useFormat();
   const { name, timeZone } = shift.site;
+  const unbroken = distance?.replaceAll(' ', NO_BREAK_SPACE);
   return (
     <Summary
       leading={<DateTile date={wallClock(shift.startAt, timeZone).date} />}
       title={shift.role}
-      detail={distance ? `${name} · ${distance}` : name}
+      detail={unbroken ? `${name} · ${unbroken}` : name}
       trailing={trailing}
     >
       <Text variant="small">{format.times(shift, timeZone)}</Text>

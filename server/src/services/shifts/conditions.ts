@@ -37,7 +37,7 @@ export function sitesNear(
   return sql`array(
     select id from sites
     where agency_id = ${agencyId} and 6371.0088 * acos(least(1, greatest(-1,
-      sind(lat) * sind(${lat}) + cosd(lat) * cosd(${lat}) * cosd(lng - ${lng})
+      cosd(lat - ${lat}) - cosd(lat) * cosd(${lat}) * (1 - cosd(lng - ${lng}))
     ))) <= ${withinKm})`;
 }
 
