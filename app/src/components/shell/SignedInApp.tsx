@@ -7,6 +7,7 @@ import type { Account } from '../../services/account';
 import { LiveUpdates } from '../notifications/LiveUpdates';
 import { UnsentReminder } from '../outbox/UnsentReminder';
 import { ProfileSync } from '../profile/ProfileSync';
+import { AvailabilitySync } from '../schedule/AvailabilitySync';
 import { AgencyProvider } from './AgencyProvider';
 import { DialogHost } from './DialogHost';
 
@@ -28,6 +29,7 @@ export function SignedInApp({
           <LiveUpdates />
           <UnsentReminder />
           <ProfileSync />
+          <AvailabilitySync />
         </AgencyProvider>
       </QueryClientProvider>
     </AccountContext>
