@@ -32,6 +32,7 @@ export function useDiscardGuard(isDirty: boolean) {
 
   return function leaveSaved() {
     isSaved.current = true;
-    navigation.goBack();
+    // The form may have been closed while a slow save was under way.
+    if (navigation.isFocused()) navigation.goBack();
   };
 }
