@@ -7,16 +7,18 @@ import { Footer } from '../../components/ui/Footer';
 import { Column } from '../../components/ui/layout';
 import { Loaded } from '../../components/ui/Loaded';
 import { useDownload } from '../../hooks/useFiles';
+import { useLabels } from '../../hooks/useLabels';
 import { usePayDocument } from '../../hooks/usePay';
 
 export function PayDocumentScreen({
   route,
 }: StaticScreenProps<{ record: PayRecord }>) {
+  const t = useLabels();
   const { record } = route.params;
   const { title, file } = usePayDocument(record);
   const download = useDownload(file);
   return (
-    <Screen title={title}>
+    <Screen title={t(record.kind)}>
       <Loaded query={download}>
         {uri => (
           <>
