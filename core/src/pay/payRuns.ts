@@ -22,10 +22,12 @@ export type PayRunRow = z.infer<typeof payRunRowSchema>;
 export const payRunPreviewSchema = z.object({ rows: z.array(payRunRowSchema) });
 export type PayRunPreview = z.infer<typeof payRunPreviewSchema>;
 
-/**
- * The id under which a pay run's PDF is uploaded, so that the server finds it
- * from its name in the CSV. Like Windows and macOS, it ignores the name's case.
- */
+/** Like Windows and macOS, a pay run ignores the case of a file's name. */
+export function comparableName(fileName: string): string {
+  return fileName.normalize().toLowerCase();
+}
+
+/** A PDF is uploaded under this id, so that its name in the CSV finds it. */
 export function payslipFileId(payRunId: string, fileName: string): string {
-  return uuidFromName(`${payRunId}/${fileName.normalize().toLowerCase()}`, NIL);
+  return uuidFromName(`${payRunId}/${comparableName(fileName)}`, NIL);
 }

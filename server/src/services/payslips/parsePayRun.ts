@@ -1,6 +1,6 @@
 import type { Agency } from '@rotalight/core/agency/schemas';
 import { shortText } from '@rotalight/core/api/fields';
-import type { PayRunRow } from '@rotalight/core/pay/payRuns';
+import { comparableName, type PayRunRow } from '@rotalight/core/pay/payRuns';
 import type { User } from '@rotalight/core/staff/user';
 import Big from 'big.js';
 import { z } from 'zod';
@@ -87,7 +87,7 @@ export function parsePayRun(
       [row.userId, row.periodStart, row.periodEnd].join(),
     ),
     // Or one worker would be sent another's payslip.
-    refuseRepeats('file', 'PDF', row => row.fileName.toLowerCase()),
+    refuseRepeats('file', 'PDF', row => comparableName(row.fileName)),
   ];
   const layout = { cells: cellsFor(agency, usersByEmail), aliases };
 
