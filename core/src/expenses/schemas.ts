@@ -28,7 +28,7 @@ const status = z.enum(['submitted', 'approved', 'rejected', 'paid']);
 export const expenseSchema = details.extend({
   id,
   userId: id,
-  user: userSchema.pick({ firstName: true, lastName: true }),
+  worker: userSchema.pick({ firstName: true, lastName: true }),
   shiftId: id.nullable(),
   shift: linkedShiftSchema.nullable(),
   receiptFileId: id,

@@ -52,3 +52,11 @@ export function wordAnswer(
     return wordingOf(answer === 'yes' ? 'report.yes' : 'report.no');
   return type === 'date' ? format.date(answer, 'withYear') : answer;
 }
+
+/** The first long answer, which tells a report from others in a list. */
+export function excerptOf(report: { fields: ReportField[]; answers: Answers }) {
+  return report.fields
+    .filter(field => field.type === 'longText')
+    .map(field => report.answers[field.key])
+    .find(Boolean);
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, shortText } from '../api/fields';
 
-const MOST_FIELDS = 50;
+export const MOST_FIELDS = 50;
 const MOST_OPTIONS = 50;
 
 export const fieldTypes = [

@@ -28,7 +28,7 @@ export const reportSchema = formDesignSchema.extend({
   formId: id,
   formVersion,
   userId: id,
-  user: userSchema.pick({ firstName: true, lastName: true }),
+  worker: userSchema.pick({ firstName: true, lastName: true }),
   shiftId: id.nullable(),
   shift: linkedShiftSchema.nullable(),
   answers: answersSchema,

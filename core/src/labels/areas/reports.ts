@@ -2,7 +2,7 @@ export const reportLabels = {
   'report.new': 'New {report}',
   'report.yours': 'Your {reports}',
   'report.none': 'No {reports} yet',
-  'report.noneHint': 'Choose a form above to send your first.',
+  'report.noneHint': 'Each form that you fill in is kept here.',
   'report.noForms': 'Your {agency} has no forms to fill in.',
   'report.withdrawn': 'Your {agency} no longer uses this form.',
 

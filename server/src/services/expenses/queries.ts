@@ -22,7 +22,7 @@ const claims = sql`
     rejection_reason as "rejectionReason", submitted_at as "submittedAt",
     is_clock_wrong as "isClockWrong", ${linkedShiftJson} as shift,
     (select json_build_object('firstName', first_name, 'lastName', last_name)
-      from users where users.id = user_id) as "user",
+      from users where users.id = user_id) as worker,
     (select json_build_object('id', files.id, 'mime', mime)
       from files where files.id = receipt_file_id) as receipt
   from expense_claims`;
@@ -77,7 +77,7 @@ export function insertExpense(
       is_clock_wrong)
     values (${claim.id}, ${agencyId}, ${userId}, ${claim.shiftId ?? null},
       ${claim.date}, ${claim.category}, ${claim.amount}, ${claim.currency},
-      ${claim.description}, ${claim.receiptFileId}, ${made.at}, ${new Date(claim.at)},
+      ${claim.description}, ${claim.receiptFileId}, ${made.at}, ${claim.at},
       ${made.isClockWrong})
     on conflict (id) do nothing`);
 }

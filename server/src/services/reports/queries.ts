@@ -20,7 +20,7 @@ const reports = sql`
     submitted_at as "submittedAt", is_clock_wrong as "isClockWrong",
     ${linkedShiftJson} as shift,
     (select json_build_object('firstName', first_name, 'lastName', last_name)
-      from users where users.id = user_id) as "user",
+      from users where users.id = user_id) as worker,
     (select coalesce(json_agg(
         json_build_object('id', files.id, 'mime', mime) order by position), '[]')
       from report_files join files on files.id = file_id
@@ -65,7 +65,7 @@ export function insertReport(
         form_version, shift_id, answers, submitted_at, device_at, is_clock_wrong)
       values (${report.id}, ${agencyId}, ${userId}, ${report.formId},
         ${report.formVersion}, ${report.shiftId ?? null},
-        ${JSON.stringify(report.answers)}, ${made.at}, ${new Date(report.at)},
+        ${JSON.stringify(report.answers)}, ${made.at}, ${report.at},
         ${made.isClockWrong})
       on conflict (id) do nothing
       returning id

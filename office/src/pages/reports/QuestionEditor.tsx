@@ -1,0 +1,89 @@
+import {
+  ActionIcon,
+  Checkbox,
+  Fieldset,
+  Group,
+  NativeSelect,
+  TagsInput,
+  TextInput,
+} from '@mantine/core';
+import type { UseFormReturnType } from '@mantine/form';
+import { fieldTypes, type FormDesign } from '@rotalight/core/reports/forms';
+import { ArrowDown, ArrowUp, Trash2 } from 'react-feather';
+
+const typeNames = {
+  shortText: 'Short text',
+  longText: 'Long text',
+  number: 'Number',
+  date: 'Date',
+  yesNo: 'Yes or no',
+  choice: 'One choice',
+};
+
+type Props = { form: UseFormReturnType<FormDesign>; index: number };
+
+export function QuestionEditor({ form, index }: Props) {
+  const { fields } = form.values;
+  const path = `fields.${index}`;
+  const moveTo = (to: number) =>
+    form.reorderListItem('fields', { from: index, to });
+
+  return (
+    <Fieldset legend={`Question ${index + 1}`} p="sm" pt={0}>
+      <Group align="flex-start" gap="sm">
+        <TextInput
+          label="Wording"
+          required
+          flex="1 1 200px"
+          {...form.getInputProps(`${path}.label`)}
+        />
+        <NativeSelect
+          label="Answer"
+          data={fieldTypes.map(value => ({ value, label: typeNames[value] }))}
+          {...form.getInputProps(`${path}.type`)}
+        />
+        <Group gap={4} mt={28}>
+          <Checkbox
+            label="Required"
+            mr="xs"
+            {...form.getInputProps(`${path}.required`, { type: 'checkbox' })}
+          />
+          <ActionIcon
+            variant="subtle"
+            aria-label="Move up"
+            disabled={index === 0}
+            onClick={() => moveTo(index - 1)}
+          >
+            <ArrowUp size={16} />
+          </ActionIcon>
+          <ActionIcon
+            variant="subtle"
+            aria-label="Move down"
+            disabled={index === fields.length - 1}
+            onClick={() => moveTo(index + 1)}
+          >
+            <ArrowDown size={16} />
+          </ActionIcon>
+          <ActionIcon
+            variant="subtle"
+            color="red"
+            aria-label="Remove"
+            disabled={fields.length === 1}
+            onClick={() => form.removeListItem('fields', index)}
+          >
+            <Trash2 size={16} />
+          </ActionIcon>
+        </Group>
+      </Group>
+      {fields[index]?.type === 'choice' && (
+        <TagsInput
+          label="Options"
+          description="Press Enter after each one."
+          mt="xs"
+          splitChars={[]}
+          {...form.getInputProps(`${path}.options`)}
+        />
+      )}
+    </Fieldset>
+  );
+}

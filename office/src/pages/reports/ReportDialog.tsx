@@ -1,0 +1,38 @@
+import { Modal, Stack, Text } from '@mantine/core';
+import { wordAnswer } from '@rotalight/core/reports/answers';
+import type { Report } from '@rotalight/core/reports/schemas';
+import { FileView } from '../../components/FileView';
+import { SentBy } from '../../components/SentBy';
+import { useFormat } from '../../hooks/useAgency';
+import { useLabels } from '../../hooks/useLabels';
+
+type Props = { report: Report; onClose: () => void };
+
+export function ReportDialog({ report, onClose }: Props) {
+  const t = useLabels();
+  const format = useFormat();
+  return (
+    <Modal opened size="lg" title={report.title} onClose={onClose}>
+      <Stack>
+        <SentBy record={report} />
+        {report.fields.map(question => (
+          <div key={question.key}>
+            <Text size="sm" fw={600}>
+              {question.label}
+            </Text>
+            <Text style={{ whiteSpace: 'pre-line' }}>
+              {wordAnswer(question, report.answers, t, format)}
+            </Text>
+          </div>
+        ))}
+        {report.files.map((file, index) => (
+          <FileView
+            key={file.id}
+            fileId={file.id}
+            title={`Attachment ${index + 1}`}
+          />
+        ))}
+      </Stack>
+    </Modal>
+  );
+}
