@@ -1,1 +1,9 @@
-export const reportScreens = {};
+import { ReportFormScreen } from './ReportFormScreen';
+import { ReportScreen } from './ReportScreen';
+import { ReportsScreen } from './ReportsScreen';
+
+export const reportScreens = {
+  Reports: ReportsScreen,
+  Report: ReportScreen,
+  ReportForm: ReportFormScreen,
+};

@@ -1,0 +1,41 @@
+import { moneySchema } from '@rotalight/core/expenses/amount';
+import { categoryName } from '@rotalight/core/expenses/categoryName';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../hooks/useAgency';
+import { useLabels } from '../../hooks/useLabels';
+import type { ExpenseDraft } from '../../services/expenses/draftDisk';
+import { DateTile } from '../ui/DateTile';
+import { Column } from '../ui/layout';
+import { Summary } from '../ui/Summary';
+import { Text } from '../ui/Text';
+
+type Props = { details: ExpenseDraft['typed']; pill: ReactNode };
+
+/** Of a claim, or of a draft that may still lack its category and amount. */
+export function ExpenseSummary({ details, pill }: Props) {
+  const t = useLabels();
+  const format = useFormat();
+  const money = moneySchema.safeParse(details).data;
+  return (
+    <Summary
+      leading={<DateTile date={details.date} />}
+      title={categoryName(details.category, t) || t('expense')}
+      detail={details.description}
+      trailing={
+        <Column gap="xs" style={styles.trailing}>
+          {money && (
+            <Text variant="bodyStrong">
+              {format.money(money.amount, money.currency)}
+            </Text>
+          )}
+          {pill}
+        </Column>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end' },
+});

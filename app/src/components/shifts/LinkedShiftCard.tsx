@@ -1,0 +1,13 @@
+import type { LinkedShift } from '@rotalight/core/shifts/linkedShift';
+import { useLabels } from '../../hooks/useLabels';
+import { Card } from '../ui/Card';
+import { ShiftSummary } from './ShiftSummary';
+
+export function LinkedShiftCard({ shift }: { shift: LinkedShift }) {
+  const t = useLabels();
+  return (
+    <Card title={t('shift')}>
+      <ShiftSummary shift={shift} trailing={null} />
+    </Card>
+  );
+}

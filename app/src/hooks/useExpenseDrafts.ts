@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { draftDisk, type ExpenseDraft } from '../services/expenses/draftDisk';
+import type { TypedExpense } from '../services/expenses/expenseForm';
+import { useAccount } from './useAccount';
+import { useDevice } from './useServices';
+
+export function useExpenseDrafts() {
+  const disk = draftDisk(useDevice(), useAccount().userId);
+  const query = useQuery({
+    queryKey: ['expenseDrafts'],
+    queryFn: () => disk.readNewestFirst(),
+    meta: { isSaved: false },
+  });
+
+  return {
+    all: query.data ?? [],
+    async save(typed: TypedExpense, replaced?: ExpenseDraft) {
+      await disk.save(typed, replaced);
+      await query.refetch();
+    },
+    async remove(draft: ExpenseDraft) {
+      await disk.remove(draft);
+      await query.refetch();
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { v4 as uuid } from 'uuid';
+import type { Device } from '../../device/types';
+import {
+  keepAttachments,
+  removeAttachments,
+  type KeptAttachment,
+} from '../files/attachments';
+import { blameFullStorage } from '../problem';
+import type { TypedExpense } from './expenseForm';
+
+/** A draft as the phone stores it. */
+export type ExpenseDraft = {
+  format: 1;
+  id: string;
+  savedAt: string;
+  typed: Omit<TypedExpense, 'attachments'>;
+  attachments: KeptAttachment[];
+};
+
+/** One user's drafts. Like their outbox, these outlive a sign-out. */
+export function draftDisk({ storage, files, system }: Device, userId: string) {
+  const prefix = `expenseDrafts/${userId}/`;
+  return {
+    async readNewestFirst() {
+      return Object.values(await storage.getUnder(prefix))
+        .map(json => JSON.parse(json) as ExpenseDraft)
+        .sort((one, other) => other.savedAt.localeCompare(one.savedAt));
+    },
+
+    /** The draft that it replaces stays whole until the new one is on disk. */
+    async save(
+      { attachments, ...typed }: TypedExpense,
+      replaced?: ExpenseDraft,
+    ) {
+      const draft: ExpenseDraft = {
+        format: 1,
+        id: replaced?.id ?? uuid(),
+        savedAt: system.now().toISOString(),
+        typed,
+        attachments: await keepAttachments(files, uuid(), attachments),
+      };
+      try {
+        await storage.set(prefix + draft.id, JSON.stringify(draft));
+      } catch (error) {
+        await removeAttachments(files, draft.attachments);
+        blameFullStorage(error);
+      }
+      if (replaced) await removeAttachments(files, replaced.attachments);
+    },
+
+    async remove(draft: ExpenseDraft) {
+      await storage.remove([prefix + draft.id]);
+      await removeAttachments(files, draft.attachments);
+    },
+  };
+}
