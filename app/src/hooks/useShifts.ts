@@ -47,7 +47,7 @@ export function useMyShifts() {
   });
 }
 
-export function useOpenShifts(filters: ShiftFilters = {}) {
+export function useOpenShifts(filters: ShiftFilters) {
   const { queryClient } = useAccount();
   const today = useToday();
   const query = usePagedQuery<Shift>(shiftKeys.open, '/shifts', {
