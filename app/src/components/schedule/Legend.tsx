@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useIsModuleOn } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
-import { colors } from '../../styles/tokens';
+import { colors, space } from '../../styles/tokens';
 import { Row } from '../ui/layout';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';

@@ -1,6 +1,6 @@
+import { dayNumber } from '@rotalight/core/availability/days';
 import { periodOf, splitRule } from '@rotalight/core/availability/repeatRule';
 import type { Block } from '@rotalight/core/availability/schemas';
-import { dayNumber } from '@rotalight/core/availability/days';
 import { spanReader } from '@rotalight/core/availability/spans';
 import type { Format } from '@rotalight/core/format/createFormat';
 import type { Translate } from '../../hooks/useLabels';

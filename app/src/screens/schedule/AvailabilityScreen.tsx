@@ -6,6 +6,7 @@ import {
 import { blockKind } from '@rotalight/core/availability/schemas';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import WifiOff from 'react-native-feather/icons/WifiOff';
 import { v4 as uuid } from 'uuid';
 import { DatesFields } from '../../components/schedule/DatesFields';
 import { HoursFields } from '../../components/schedule/HoursFields';
@@ -27,7 +28,6 @@ import {
 } from '../../services/schedule/blockForm';
 import { showToast } from '../../utils/showToast';
 import { submitForm } from '../../utils/submitForm';
-import WifiOff from 'react-native-feather/icons/WifiOff';
 
 export function AvailabilityScreen({ route }: StaticScreenProps<BlockTarget>) {
   const target = route.params;
