@@ -3,6 +3,7 @@ import PgBoss from 'pg-boss';
 import type { Logger } from '../config/logger';
 import type { Mail, Mailer } from '../config/mailer';
 import type { Db } from '../database/database';
+import { repeat } from './repeat';
 
 const QUEUE = 'mail';
 
@@ -32,7 +33,8 @@ export async function startMailQueue(
     schedule: false,
     maintenanceIntervalSeconds: 5,
   });
-  boss.on('error', error => log.error('The mail queue failed', error));
+  const report = (error: unknown) => log.error('The mail queue failed', error);
+  boss.on('error', report);
   await boss.start();
   await boss.createQueue(QUEUE, {
     name: QUEUE,
@@ -47,14 +49,19 @@ export async function startMailQueue(
       await mailer.send(job.data);
     } catch (error) {
       log.error('A mail was not sent, and will be retried', error);
-      // Throwing would fail the whole batch, and send the others twice.
-      await boss.fail(QUEUE, job.id);
+      return boss.fail(QUEUE, job.id);
     }
+    return boss.complete(QUEUE, job.id);
   }
-  await boss.work<Mail>(
-    QUEUE,
-    { pollingIntervalSeconds: 0.5, batchSize: 50 },
-    jobs => Promise.all(jobs.map(deliver)),
+  // pg-boss's own `work` doesn't await its last statement, so a database outage
+  // at that moment would end the process.
+  const sending = repeat(() =>
+    boss
+      .fetch<Mail>(QUEUE, { batchSize: 50 })
+      .then(
+        jobs => Promise.all(jobs.map(job => deliver(job).catch(report))),
+        report,
+      ),
   );
 
   return {
@@ -67,6 +74,9 @@ export async function startMailQueue(
         })),
         { db: through(db.connection) },
       ),
-    stop: () => boss.stop(),
+    async stop() {
+      await sending.stop();
+      await boss.stop();
+    },
   };
 }

@@ -10,8 +10,7 @@ import {
 } from '../services/alerts/raiseQueries';
 import { openDueChecks } from '../services/welfare/openDueChecks';
 import { markMissedChecks } from '../services/welfare/queries';
-
-const PAUSE_MS = 500;
+import { repeat } from './repeat';
 
 type Step = (context: Context, tx: Transaction, now: Date) => Promise<unknown>;
 
@@ -38,9 +37,6 @@ const steps: Record<string, Step> = {
 export function startSweep(context: Context) {
   const { db, clock, log } = context;
   const failing = new Set<string>();
-  let lastSweep = Promise.resolve();
-  let timer: NodeJS.Timeout | undefined;
-  let isStopped = false;
 
   /** A step that fails holds up no other, and is logged once until it recovers. */
   async function sweep() {
@@ -55,24 +51,5 @@ export function startSweep(context: Context) {
     }
   }
 
-  /** Resolves after a whole sweep that began after this call. */
-  function runNow() {
-    lastSweep = lastSweep.then(sweep);
-    return lastSweep;
-  }
-
-  async function keepSweeping() {
-    await runNow();
-    if (!isStopped) timer = setTimeout(() => void keepSweeping(), PAUSE_MS);
-  }
-  void keepSweeping();
-
-  return {
-    runNow,
-    stop() {
-      isStopped = true;
-      clearTimeout(timer);
-      return lastSweep;
-    },
-  };
+  return repeat(sweep);
 }

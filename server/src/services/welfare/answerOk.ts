@@ -1,7 +1,9 @@
+import { plannedChecks } from '@rotalight/core/safety/checks';
 import type { OkAnswer } from '@rotalight/core/safety/schemas';
 import { addMinutes } from '@rotalight/core/time/dates';
 import { correctDeviceTime } from '@rotalight/core/time/deviceTime';
 import type { CallerContext } from '../../context';
+import type { Transaction } from '../../database/database';
 import { announceIfAlerted } from '../alerts/announce';
 import { notFound } from '../refusals';
 import {
@@ -10,11 +12,22 @@ import {
   selectAnsweredCheck,
   updatePosition,
 } from './answerQueries';
-import { openOwnDueChecks } from './openDueChecks';
-import { selectCheck } from './queries';
+import { insertChecks, selectCheck, type CheckKey } from './queries';
+import { lockOwnDueWatches } from './watchQueries';
 
 /** A clock that is only a little fast is not corrected, so its phone asks early. */
 const EARLIEST_ANSWER_MIN = 2;
+
+/** An answer can arrive before the sweep has recorded its check. */
+async function findCheck(tx: Transaction, key: CheckKey, now: Date) {
+  const until = addMinutes(now, EARLIEST_ANSWER_MIN);
+  const watches = await lockOwnDueWatches(tx, key.userId, until);
+  const planned = watches
+    .flatMap(watch => plannedChecks(watch, { from: watch.nextCheckAt, until }))
+    .find(check => check.id === key.id);
+  if (planned) await insertChecks(tx, [planned]);
+  return selectCheck(tx, key);
+}
 
 export function answerOk(
   context: CallerContext,
@@ -26,13 +39,8 @@ export function answerOk(
   const now = clock.now();
 
   return db.transaction(async tx => {
-    await openOwnDueChecks(
-      context,
-      tx,
-      userId,
-      addMinutes(now, EARLIEST_ANSWER_MIN),
-    );
-    const check = checkId && (await selectCheck(tx, { userId, id: checkId }));
+    const check =
+      checkId && (await findCheck(tx, { userId, id: checkId }, now));
     if (!check) throw notFound('welfare check');
 
     const answer = {
