@@ -3,6 +3,8 @@ import { useState } from 'react';
 import type { PreviewControls } from '../standIns/previewDevice';
 import { Logins } from './Logins';
 import { Mails } from './Mails';
+import { OnShift } from './OnShift';
+import { ShownNotifications } from './ShownNotifications';
 import { Surroundings } from './Surroundings';
 
 /** The world outside the phone. On a narrow window it hides behind a handle. */
@@ -27,6 +29,8 @@ export function Panel({
         <Logins keychain={device.keychain} />
         <Mails />
         <Surroundings controls={controls} />
+        <OnShift controls={controls} />
+        <ShownNotifications controls={controls} />
       </aside>
     </>
   );

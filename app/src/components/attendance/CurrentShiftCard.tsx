@@ -1,12 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShiftDetail } from '@rotalight/core/shifts/schemas';
+import MapPin from 'react-native-feather/icons/MapPin';
+import { useFormat } from '../../hooks/useAgency';
+import { WelfareNotice } from '../safety/WelfareNotice';
 import { ShiftStatusPill } from '../shifts/ShiftStatusPill';
 import { ShiftSummary } from '../shifts/ShiftSummary';
 import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { Summary } from '../ui/Summary';
 import { Touchable } from '../ui/Touchable';
 import { AttendanceButton } from './AttendanceButton';
 import { AttendanceNotice } from './AttendanceNotice';
 import { ShiftTimer } from './ShiftTimer';
+
+/** A running shift needs no date, so its site leads. */
+function Heading({ shift }: { shift: ShiftDetail }) {
+  const format = useFormat();
+  const status = <ShiftStatusPill shift={shift} />;
+  if (!shift.attendance)
+    return <ShiftSummary shift={shift} trailing={status} />;
+  return (
+    <Summary
+      leading={<IconTile icon={MapPin} />}
+      title={shift.site.name}
+      detail={`${shift.role} · ${format.times(shift, shift.site.timeZone)}`}
+      trailing={status}
+    />
+  );
+}
 
 /** Home's running shift or, with none, the next one. */
 export function CurrentShiftCard({ shift }: { shift: ShiftDetail }) {
@@ -16,15 +37,13 @@ export function CurrentShiftCard({ shift }: { shift: ShiftDetail }) {
       <Touchable
         onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}
       >
-        <ShiftSummary
-          shift={shift}
-          trailing={<ShiftStatusPill shift={shift} />}
-        />
+        <Heading shift={shift} />
       </Touchable>
       {shift.attendance && (
         <ShiftTimer since={shift.attendance.checkInDeviceAt} />
       )}
       <AttendanceNotice shift={shift} />
+      <WelfareNotice shift={shift} />
       <AttendanceButton shift={shift} />
     </Card>
   );

@@ -1,14 +1,15 @@
 import type { ShiftDetail } from '@rotalight/core/shifts/schemas';
 import { useFormat } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
+import { WelfareNotice } from '../safety/WelfareNotice';
 import { Card } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
 import { Row } from '../ui/layout';
 import { Pill } from '../ui/Pill';
 import { AttendanceNotice } from './AttendanceNotice';
+import { Checkpoints } from './Checkpoints';
 
-/** What the worker has done on a shift, for its screen. */
-export function ShiftAttendance({ shift }: { shift: ShiftDetail }) {
+function AttendanceCard({ shift }: { shift: ShiftDetail }) {
   const t = useLabels();
   const format = useFormat();
   const { attendance, site } = shift;
@@ -23,7 +24,11 @@ export function ShiftAttendance({ shift }: { shift: ShiftDetail }) {
       />
       {checkOutAt ? (
         <DetailRow
-          label={t('attendance.out')}
+          label={t(
+            attendance.checkedOutBy
+              ? 'attendance.outByAgency'
+              : 'attendance.out',
+          )}
           value={format.time(checkOutAt, site.timeZone)}
         />
       ) : null}
@@ -43,5 +48,16 @@ export function ShiftAttendance({ shift }: { shift: ShiftDetail }) {
       )}
       <AttendanceNotice shift={shift} />
     </Card>
+  );
+}
+
+/** What the worker has done on a shift, for its screen. */
+export function ShiftAttendance({ shift }: { shift: ShiftDetail }) {
+  return (
+    <>
+      <AttendanceCard shift={shift} />
+      <WelfareNotice shift={shift} />
+      <Checkpoints shift={shift} />
+    </>
   );
 }

@@ -1,3 +1,62 @@
+import AlertTriangle from 'react-native-feather/icons/AlertTriangle';
+import BellOff from 'react-native-feather/icons/BellOff';
+import type { NotificationPermissions } from '../../device/types';
+import { useAlarmPermissions } from '../../hooks/useAlarmPermissions';
+import { useLabels } from '../../hooks/useLabels';
+import { useSafety } from '../../hooks/useSafety';
+import { useDevice } from '../../hooks/useServices';
+import { Notice } from '../ui/Notice';
+
+type Permission = keyof NotificationPermissions;
+
+const byImportance: Permission[] = [
+  'notifications',
+  'exactAlarms',
+  'fullScreen',
+];
+
+function HelpBanner() {
+  const t = useLabels();
+  const { help, showHelp } = useSafety();
+  if (!help) return null;
+  return (
+    <Notice
+      tone={help === 'acknowledged' ? 'green' : 'red'}
+      icon={AlertTriangle}
+      message={t(`help.${help}Banner`)}
+      onPress={showHelp}
+    />
+  );
+}
+
+function PermissionBanner() {
+  const t = useLabels();
+  const { notifications } = useDevice();
+  const { permissions, askToNotify } = useAlarmPermissions();
+  const missing = permissions && byImportance.find(name => !permissions[name]);
+  if (!missing) return null;
+
+  async function allow(permission: Permission) {
+    // iOS has no setting to open until the app has asked once.
+    if (permission === 'notifications' && (await askToNotify())) return;
+    await notifications.openSetting(permission);
+  }
+
+  return (
+    <Notice
+      tone="amber"
+      icon={BellOff}
+      message={t(`permission.${missing}`)}
+      onPress={() => allow(missing)}
+    />
+  );
+}
+
 export function SafetyBanners() {
-  return null;
+  return (
+    <>
+      <HelpBanner />
+      <PermissionBanner />
+    </>
+  );
 }

@@ -2,13 +2,17 @@ import type { User } from '@rotalight/core/staff/user';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { AccountContext } from '../../hooks/useAccount';
+import { useDevice } from '../../hooks/useServices';
 import { AppNavigation } from '../../navigation/AppNavigation';
 import type { Account } from '../../services/account';
 import { LiveUpdates } from '../notifications/LiveUpdates';
 import { UnsentReminder } from '../outbox/UnsentReminder';
 import { ProfileSync } from '../profile/ProfileSync';
+import { HelpButton } from '../safety/HelpButton';
+import { SafetyLayer } from '../safety/SafetyLayer';
 import { AvailabilitySync } from '../schedule/AvailabilitySync';
 import { AgencyProvider } from './AgencyProvider';
+import { CrashBoundary } from './CrashBoundary';
 import { DialogHost } from './DialogHost';
 
 export function SignedInApp({
@@ -18,18 +22,26 @@ export function SignedInApp({
   account: Account;
   user: User;
 }) {
+  const { crashReporter } = useDevice();
   const value = useMemo(() => ({ ...account, user }), [account, user]);
   return (
     <AccountContext value={value}>
       <QueryClientProvider client={account.queryClient}>
         <AgencyProvider>
-          <DialogHost>
-            <AppNavigation />
-          </DialogHost>
-          <LiveUpdates />
-          <UnsentReminder />
-          <ProfileSync />
-          <AvailabilitySync />
+          <SafetyLayer>
+            <DialogHost>
+              <CrashBoundary
+                crashReporter={crashReporter}
+                lifeline={<HelpButton />}
+              >
+                <AppNavigation />
+                <LiveUpdates />
+                <UnsentReminder />
+                <ProfileSync />
+                <AvailabilitySync />
+              </CrashBoundary>
+            </DialogHost>
+          </SafetyLayer>
         </AgencyProvider>
       </QueryClientProvider>
     </AccountContext>

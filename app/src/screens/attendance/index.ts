@@ -1,3 +1,4 @@
 import { CheckInScreen } from './CheckInScreen';
+import { ScanScreen } from './ScanScreen';
 
-export const attendanceScreens = { CheckIn: CheckInScreen };
+export const attendanceScreens = { CheckIn: CheckInScreen, Scan: ScanScreen };

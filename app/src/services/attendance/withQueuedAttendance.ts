@@ -1,7 +1,12 @@
 import { judgePosition } from '@rotalight/core/attendance/checkIn';
-import type { Attendance, CheckIn } from '@rotalight/core/attendance/schemas';
+import type {
+  Attendance,
+  CheckIn,
+  Scan,
+} from '@rotalight/core/attendance/schemas';
 import type { ShiftDetail } from '@rotalight/core/shifts/schemas';
 import type { Write } from '../outbox/writeKinds';
+import { findCheckpoint } from './findCheckpoint';
 
 type Worker = { userId: string; welfareIntervalMin: number };
 
@@ -21,12 +26,25 @@ function expectedAttendance(
     checkInLng: write.lng,
     accuracyM: write.accuracyM,
     outsideReason: write.outsideReason ?? null,
-    welfareIntervalMin: shift.loneWorker ? worker.welfareIntervalMin : null,
+    welfareIntervalMin: shift.loneWorker
+      ? (write.welfareIntervalMin ?? worker.welfareIntervalMin)
+      : null,
     expectedEndAt: shift.endAt,
     checkOutAt: null,
     checkedOutBy: null,
     checkpointScans: [],
   };
+}
+
+function withScan(
+  shift: ShiftDetail,
+  attendance: Attendance,
+  { code, at }: Scan,
+): Attendance {
+  const checkpointId = findCheckpoint(shift, code)?.id;
+  if (!checkpointId) return attendance;
+  const checkpointScans = [...attendance.checkpointScans, { checkpointId, at }];
+  return { ...attendance, checkpointScans };
 }
 
 /** The shift as it will be once the outbox has been sent. */
@@ -40,6 +58,9 @@ export function withQueuedAttendance(
     if (refusal) continue;
     if (kind === 'checkIn' && body.shiftId === shift.id) {
       attendance ??= expectedAttendance(shift, body, worker);
+    }
+    if (kind === 'scan' && body.shiftId === shift.id && attendance) {
+      attendance = withScan(shift, attendance, body);
     }
     if (kind === 'checkOut' && body.shiftId === shift.id && attendance) {
       attendance = {

@@ -2,6 +2,7 @@ import type {
   Attendance,
   CheckIn,
   CheckOut,
+  Scan,
 } from '@rotalight/core/attendance/schemas';
 import type { Sender, WriteKind } from '../outbox/WriteKind';
 import { changeMyShifts } from '../shifts/shiftCache';
@@ -29,4 +30,10 @@ const checkOut: WriteKind<CheckOut> = {
   send: postingTo('/attendance/check-out'),
 };
 
-export const attendanceWrites = { checkIn, checkOut };
+const scan: WriteKind<Scan> = {
+  lane: 'safety',
+  label: 'checkpoint',
+  send: postingTo('/attendance/scan'),
+};
+
+export const attendanceWrites = { checkIn, checkOut, scan };
