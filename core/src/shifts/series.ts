@@ -3,6 +3,7 @@ import { date, timeOfDay } from '../api/fields';
 import { limits } from '../api/limits';
 import { checkDateRange } from '../api/paging';
 import { addDays, daysBetween } from '../time/dates';
+import { weekdayOf } from '../time/week';
 import { instantAt } from '../time/zone';
 import { shiftTerms } from './schemas';
 
@@ -23,10 +24,6 @@ export const shiftSeriesSchema = shiftTerms
   })
   .superRefine(checkDateRange);
 export type ShiftSeries = z.infer<typeof shiftSeriesSchema>;
-
-export function weekdayOf(isoDate: string): number {
-  return new Date(isoDate).getUTCDay();
-}
 
 export function datesIn({
   from,

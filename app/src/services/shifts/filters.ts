@@ -1,6 +1,6 @@
 import type { Position } from '@rotalight/core/attendance/fence';
-import { weekdayOf } from '@rotalight/core/shifts/series';
 import { addDays } from '@rotalight/core/time/dates';
+import { weekdayOf } from '@rotalight/core/time/week';
 
 export const periods = ['today', 'tomorrow', 'weekend', 'week'] as const;
 

@@ -8,13 +8,12 @@ import {
   TextInput,
 } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import { weekdayOf } from '@rotalight/core/shifts/series';
+import { weekdayOf, weekOf } from '@rotalight/core/time/week';
 import { FormDialog } from '../../components/FormDialog';
 import { useFormat } from '../../hooks/useAgency';
 import { api } from '../../services/api';
 import { showDone } from '../../services/messages';
 import { ShiftFields, type ShiftValues } from './ShiftFields';
-import { weekOf } from './week';
 
 type Values = ShiftValues & {
   headcount: number;
@@ -105,7 +104,7 @@ export function NewShiftsDialog({ date, onAdded, onClose }: Props) {
           {...form.getInputProps('weekdays')}
         >
           <Group my="xs">
-            {weekOf(date).days.map(day => (
+            {weekOf(date).dates.map(day => (
               <Checkbox
                 key={day}
                 value={String(weekdayOf(day))}

@@ -2,6 +2,7 @@ import { ActionIcon, Button, Group, Select, Text } from '@mantine/core';
 import type { Page as PageOf } from '@rotalight/core/api/paging';
 import type { RotaDay, RotaShift } from '@rotalight/core/shifts/rota';
 import { addDays } from '@rotalight/core/time/dates';
+import { weekOf } from '@rotalight/core/time/week';
 import { wallClock } from '@rotalight/core/time/zone';
 import { useState } from 'react';
 import { ChevronLeft, ChevronRight, Plus } from 'react-feather';
@@ -13,7 +14,6 @@ import { useList, useRecord } from '../../hooks/useQueries';
 import { NewShiftsDialog } from './NewShiftsDialog';
 import { RotaTable, statuses } from './RotaTable';
 import { useSites } from './useSites';
-import { weekOf } from './week';
 import { WeekDays } from './WeekDays';
 
 const statusOptions = Object.entries(statuses).map(([value, { label }]) => ({
@@ -25,7 +25,7 @@ export function ShiftsPage() {
   const format = useFormat();
   const today = wallClock(new Date(), useAgency().timeZone).date;
   const sites = useSites();
-  const [{ from, to, days }, setWeek] = useState(weekOf(today));
+  const [{ from, to, dates }, setWeek] = useState(weekOf(today));
   const [day, setDay] = useState<string | null>(null);
   const [siteId, setSiteId] = useState<string | null>(null);
   const [status, setStatus] = useState<string | null>(null);
@@ -54,7 +54,7 @@ export function ShiftsPage() {
         leftSection={<Plus size={16} />}
         dialog={close => (
           <NewShiftsDialog
-            date={day ?? (days.includes(today) ? today : from)}
+            date={day ?? (dates.includes(today) ? today : from)}
             onAdded={showWeekOf}
             onClose={close}
           />
@@ -110,7 +110,7 @@ export function ShiftsPage() {
         />
       </Group>
       <WeekDays
-        days={days}
+        days={dates}
         counts={counts.data?.items}
         chosen={day}
         onChoose={setDay}
