@@ -27,7 +27,7 @@ async function aRefusedClaim() {
     expenseCategories: ['Fares'],
   });
   form.phone.setOnline(true);
-  await tap(/Train to the site.*Not accepted/);
+  await tap('Not accepted');
   return form;
 }
 
@@ -172,7 +172,7 @@ test('a queued claim whose receipt has gone asks for it again', async () => {
   const { phone } = await aQueuedClaim();
   await phone.device.files.remove(phone.getKeptFiles()[0]);
   phone.setOnline(true);
-  await tap(/Train to the site.*Not accepted/);
+  await tap('Not accepted');
   expect(
     await screen.findByText(/Remove it and add it again/),
   ).toBeOnTheScreen();

@@ -135,7 +135,7 @@ test('a report queued before its form was edited and withdrawn reads as it was f
   await coordinator.put(formPath, redesign);
   await coordinator.patch(formPath, { isWithdrawn: true });
   phone.setOnline(true);
-  await tap(/Incident.*Submitted/);
+  await tap('Submitted');
 
   expect(await screen.findByText('What happened?')).toBeOnTheScreen();
   expect(screen.getByText('A leak')).toBeOnTheScreen();
@@ -160,7 +160,7 @@ test('a refused report opens filled in, and is replaced once mended', async () =
   await phone.device.files.remove(phone.getKeptFiles()[0]);
   phone.setOnline(true);
 
-  await tap(/Incident.*Not accepted/);
+  await tap('Not accepted');
   await tap('Remove Attachment 1');
   await submit();
 

@@ -14,7 +14,6 @@ export const reportLabels = {
   'report.submit': 'Submit {report}',
   'report.submitted': 'Submitted',
 
-  'invalid.form': 'Some fields need your attention.',
   'invalid.yesOrNo': 'Choose yes or no.',
   'invalid.option': 'Choose one of the options.',
 };
