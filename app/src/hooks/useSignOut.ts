@@ -10,13 +10,16 @@ export function useSignOut() {
   const t = useLabels();
   const { session } = useServices();
   const dialogs = useDialogs();
-  const unsent = useOutbox().length;
+  const writes = useOutbox();
+  const unsent = writes.length;
+  const isHelpUnsent = writes.some(write => write.kind === 'help');
   const isAlone = useMyShifts().data?.some(
-    shift => shift.loneWorker && isRunning(shift),
+    shift => shift.attendance?.welfareIntervalMin && isRunning(shift),
   );
 
   return async () => {
     const warnings = [
+      isHelpUnsent && t('help.unsentSignOut'),
       isAlone && t('signOut.loneShift'),
       unsent && t('signOut.unsent', { n: unsent }),
     ].filter(Boolean);

@@ -14,7 +14,6 @@ import { outboxScreens } from '../screens/outbox';
 import { payScreens } from '../screens/pay';
 import { profileScreens } from '../screens/profile';
 import { reportScreens } from '../screens/reports';
-import { safetyScreens } from '../screens/safety';
 import { scheduleScreens } from '../screens/schedule';
 import { shiftScreens } from '../screens/shifts';
 import { timesheetScreens } from '../screens/timesheets';
@@ -30,7 +29,6 @@ const Stack = createStackNavigator({
     ...shiftScreens,
     ...attendanceScreens,
     ...scheduleScreens,
-    ...safetyScreens,
     ...timesheetScreens,
     ...outboxScreens,
     ...expenseScreens,

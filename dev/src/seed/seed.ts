@@ -13,6 +13,7 @@ import { seedRequests } from './requests';
 import { ensureShiftNow } from './shiftNow';
 import { seedShifts } from './shifts';
 import { seedTimesheets } from './timesheets';
+import { seedToday } from './today';
 
 /** Fills an empty database, relative to today. One with data keeps it. */
 export async function seed(backstage: Backstage) {
@@ -31,6 +32,7 @@ export async function seed(backstage: Backstage) {
     await seedPay(cast);
     await seedChat(cast);
     await seedNews(cast);
+    await seedToday(backstage, cast);
   }
 
   await ensureShiftNow(backstage, cast.coordinator, cast.employee, {

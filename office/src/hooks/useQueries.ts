@@ -8,7 +8,10 @@ import { api } from '../services/api';
 
 // A query's key starts with its path. Every write refreshes all that is on screen.
 
-type Options = { refetchInterval?: number };
+type Options = {
+  refetchInterval?: number;
+  refetchIntervalInBackground?: boolean;
+};
 
 export function useRecord<Answer>(
   path: string,

@@ -132,3 +132,30 @@ test('with no number set, the screen dials the emergency services', async () => 
   await tap('Call the emergency services');
   expect(phone.openedUrls).toEqual(['tel:112']);
 });
+
+test('help does not wait for a disk that hangs', async () => {
+  const lone = await aPhoneOnLoneShift(server);
+  lone.phone.device.storage.set = () => new Promise(() => {});
+  await askForHelp();
+  await expectAlert(lone);
+});
+
+test('a second call goes ahead of a position that keeps failing', async () => {
+  const { phone, checks } = await aPhoneOnLoneShift(server);
+  phone.network.sabotage(call => call.endsWith('/position') && 500);
+  await askForHelp();
+  await screen.findByText(RECEIVED);
+  await tap('Close');
+  await askForHelp();
+  await eventually(async () => expect(await checks()).toHaveLength(2));
+});
+
+test('signing out warns that a call for help is unsent', async () => {
+  await aPhoneOnLoneShift(server, { isOnline: false });
+  await askForHelp();
+  await tap('Close');
+  await openFromMenu('Sign out');
+  expect(
+    await screen.findByText(/call for help has not been sent/),
+  ).toBeOnTheScreen();
+});

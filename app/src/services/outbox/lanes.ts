@@ -11,6 +11,8 @@ export function laneOf(write: Write): Lane {
  */
 export function nextInLane(writes: Write[], lane: Lane): Write | undefined {
   const waiting = writes.filter(write => !write.refusal);
-  const next = waiting.find(write => laneOf(write) === lane);
+  const inLane = waiting.filter(write => laneOf(write) === lane);
+  // A call for help goes ahead even of the position that follows an earlier one.
+  const next = inLane.find(write => write.kind === 'help') ?? inLane[0];
   return lane === 'paperwork' && next !== waiting[0] ? undefined : next;
 }

@@ -133,7 +133,9 @@ export async function openOutbox({
           attachments,
           refusal: null,
         } as Write;
-        await saveNew(write);
+        const saving = saveNew(write);
+        // A call for help doesn't wait for a slow disk.
+        if (lane !== 'help') await saving;
 
         if (isOpen) store.dispatch(writeSaved(write));
         lanes[lane].runNow();
