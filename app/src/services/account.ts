@@ -57,8 +57,8 @@ export async function openAccount(
     void queryClient.invalidateQueries({}, { cancelRefetch: false });
   }
 
-  socket.on('connect', catchUp);
   keepCacheLive(queryClient, socket, push);
+  socket.on('connect', catchUp);
   const watches = [
     device.system.watchForeground(isInFront => isInFront && catchUp()),
     // A socket takes most of a minute to notice a lost signal by itself.

@@ -1,4 +1,6 @@
-import { recordFrom } from '../testing/client';
+import type { Page } from '@rotalight/core/api/paging';
+import type { Notification } from '@rotalight/core/notifications/schemas';
+import { recordFrom, type Client } from '../testing/client';
 import { aNewsItem } from '../testing/news';
 import type { Cast } from './cast';
 
@@ -22,8 +24,22 @@ const jackets = {
 Check the [size guide](https://example.com/sizes) first. If you can’t get to the office, [call us](tel:+442079460000) and we will post it.`,
 };
 
+/** Weeks of decisions were seeded in a moment, and would all be under the bell. */
+async function readOldNotifications(worker: Client) {
+  const { items } = await recordFrom<Page<Notification>>(
+    worker.get('/notifications'),
+  );
+  const [, second] = items;
+  if (!second) return;
+  await recordFrom(
+    worker.post(`/notifications/${second.id}/read`, { andEarlier: true }),
+  );
+}
+
 export async function seedNews(cast: Cast) {
   const { id } = await aNewsItem(cast, referrals);
   await recordFrom(cast.employee.post(`/news/${id}/read`, {}));
   await aNewsItem(cast, jackets);
+  await readOldNotifications(cast.employee);
+  await readOldNotifications(cast.subcontractor);
 }

@@ -1,7 +1,7 @@
 import { messageContentSchema } from '@rotalight/core/chat/schemas';
 import { isLabelKey } from '@rotalight/core/labels/defaults';
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import Camera from 'react-native-feather/icons/Camera';
 import Send from 'react-native-feather/icons/Send';
 import X from 'react-native-feather/icons/X';
@@ -38,6 +38,7 @@ export function Composer({ conversationId, onSent }: Props) {
   const t = useLabels();
   const pickPhoto = usePickAttachment({ isPhotoOnly: true });
   const sendMessage = useSendMessage(conversationId);
+  const oneLine = { height: size.target * useWindowDimensions().fontScale };
   const [text, setText] = useState('');
   const [photo, setPhoto] = useState<Attachment>();
   useDiscardGuard(Boolean(text.trim() || photo));
@@ -80,8 +81,7 @@ export function Composer({ conversationId, onSent }: Props) {
           placeholderTextColor={colors.muted}
           value={text}
           onChangeText={setText}
-          style={styles.input}
-          numberOfLines={text ? undefined : 1}
+          style={[styles.input, !text && oneLine]}
         />
         <Touchable
           aria-label={t('chat.send')}

@@ -9,7 +9,7 @@ import { colors, radius, size } from '../../styles/tokens';
 import { Glyph } from '../ui/Glyph';
 import { Touchable } from '../ui/Touchable';
 
-const SIDE = 200;
+const SIDE = 192;
 
 function Downloaded({ file }: { file: ServerFile }) {
   const { data: uri } = useDownload(file);
@@ -41,7 +41,7 @@ export function Photo({ file }: { file: Attachment | ServerFile }) {
 
 const styles = StyleSheet.create({
   frame: {
-    width: SIDE,
+    minWidth: SIDE,
     height: SIDE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,5 +4,7 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 export function refresh(queryClient: QueryClient, queryKey: QueryKey): void {
   void queryClient
     .cancelQueries({ queryKey })
-    .then(() => queryClient.invalidateQueries({ queryKey }));
+    .then(() =>
+      queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false }),
+    );
 }
