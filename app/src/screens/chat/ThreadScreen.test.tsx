@@ -1,5 +1,6 @@
 import { createChatFake } from '@rotalight/dev/standIns/chatFake';
 import { sampleFiles } from '@rotalight/dev/standIns/sampleFiles';
+import type { TestControls } from '@rotalight/dev/standIns/testDevice';
 import { aChat } from '@rotalight/dev/testing/chat';
 import { openTab, tap, typeInto } from '@rotalight/dev/testing/gestures';
 import { aConnectedPhoneOf, aPhoneOf } from '@rotalight/dev/testing/phone';
@@ -25,6 +26,14 @@ async function anOpenThread() {
 async function send(text: string) {
   await typeInto('Message', text);
   await tap('Send');
+}
+
+async function sendPhoto(phone: Pick<TestControls, 'setNextFilePick'>) {
+  phone.setNextFilePick(sampleFiles.jpeg());
+  await tap('Add a photo');
+  await tap('Take a photo');
+  await screen.findByText('receipt.jpg');
+  await send('This gate?');
 }
 
 test('acceptance 11: the agency’s message shows in the open thread with no refresh', async () => {
@@ -81,16 +90,34 @@ test('a socket reopens with a fresh token after the old one expires', async () =
 
 test('a photo reaches the agency', async () => {
   const { phone, storedMessages } = await anOpenThread();
-  phone.setNextFilePick(sampleFiles.jpeg());
-  await tap('Add a photo');
-  await tap('Take a photo');
-  await screen.findByText('receipt.jpg');
-  await tap('Send');
+  await sendPhoto(phone);
   await screen.findByText('08:45 · Sent');
 
   expect(await storedMessages()).toMatchObject([
     { attachmentMime: 'image/jpeg' },
   ]);
+});
+
+test('a photo opens at full size', async () => {
+  const { phone } = await anOpenThread();
+  await sendPhoto(phone);
+  await screen.findByText('08:45 · Sent');
+  await tap('Open Photo');
+  expect(
+    await screen.findByRole('heading', { name: 'Photo' }),
+  ).toBeOnTheScreen();
+});
+
+test('a refused message keeps its words and can be sent again', async () => {
+  const { phone } = await anOpenThread();
+  // The upload seems to work, so the server is sent a message with no photo.
+  phone.network.failOnce('POST /files', 204);
+  await sendPhoto(phone);
+  await screen.findByText('Not accepted');
+  expect(screen.getByText('This gate?')).toBeOnTheScreen();
+
+  await tap('Retry');
+  expect(await screen.findByText('08:45 · Sent')).toBeOnTheScreen();
 });
 
 test('an empty message says what it lacks', async () => {
