@@ -23,6 +23,7 @@ export const size = {
   tile: 40,
   target: 44,
   button: 52,
+  buttonLarge: 72,
   field: 56,
   header: 56,
   avatar: 72,

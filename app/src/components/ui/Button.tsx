@@ -27,6 +27,8 @@ type Props = {
   look?: keyof typeof looks;
   icon?: Icon;
   isSmall?: boolean;
+  /** For an answer that is given in a hurry. */
+  isLarge?: boolean;
   /** For an action that the keyboard can start too. */
   isBusy?: boolean;
   /** Disables the button, and is shown under it. */
@@ -40,11 +42,13 @@ export function Button({
   look = 'primary',
   icon,
   isSmall,
+  isLarge,
   isBusy,
   disabledBecause,
   style,
 }: Props) {
   const { ink, ground } = looks[look];
+  const variant = isSmall ? 'smallStrong' : 'bodyStrong';
   return (
     <>
       <Touchable
@@ -53,6 +57,7 @@ export function Button({
         style={[
           styles.button,
           isSmall && styles.small,
+          isLarge && styles.large,
           { backgroundColor: ground },
           style,
         ]}
@@ -65,7 +70,7 @@ export function Button({
               icon && <Glyph icon={icon} color={ink} />
             )}
             <Text
-              variant={isSmall ? 'smallStrong' : 'bodyStrong'}
+              variant={isLarge ? 'subtitle' : variant}
               color={ink}
               isCentred
             >
@@ -95,4 +100,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   small: { minHeight: size.target },
+  large: { minHeight: size.buttonLarge },
 });

@@ -1,6 +1,5 @@
 import { escalatesAt } from '@rotalight/core/safety/checks';
 import { SECOND_MS, toMs } from '@rotalight/core/time/dates';
-import { StyleSheet } from 'react-native';
 import AlertTriangle from 'react-native-feather/icons/AlertTriangle';
 import Check from 'react-native-feather/icons/Check';
 import Shield from 'react-native-feather/icons/Shield';
@@ -17,7 +16,7 @@ import { useSafety } from '../../hooks/useSafety';
 import { useDevice } from '../../hooks/useServices';
 import { answerOk } from '../../services/safety/answers';
 import type { UnansweredCheck } from '../../services/safety/unansweredChecks';
-import { colors, size } from '../../styles/tokens';
+import { colors } from '../../styles/tokens';
 
 type Props = { check: UnansweredCheck };
 
@@ -57,7 +56,7 @@ export function WelfareCheckScreen({ check }: Props) {
         look="white"
         icon={Check}
         label={t('welfare.ok')}
-        style={styles.answer}
+        isLarge
         onPress={() =>
           Promise.all(due.map(each => answerOk(account, device, each)))
         }
@@ -66,7 +65,7 @@ export function WelfareCheckScreen({ check }: Props) {
         look="danger"
         icon={AlertTriangle}
         label={t('help.action')}
-        style={styles.answer}
+        isLarge
         onPress={() => askForHelp({ shift: check.shift, checkId: check.id })}
       />
       <EmergencyCallButton look="plainWhite" />
@@ -83,7 +82,3 @@ export function WelfareCheckScreen({ check }: Props) {
     </SafetyFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  answer: { minHeight: size.avatar },
-});
