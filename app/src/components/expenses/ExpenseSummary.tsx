@@ -1,12 +1,10 @@
 import { moneySchema } from '@rotalight/core/expenses/amount';
 import { categoryName } from '@rotalight/core/expenses/categoryName';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
 import type { ExpenseDraft } from '../../services/expenses/draftDisk';
 import { DateTile } from '../ui/DateTile';
-import { Column } from '../ui/layout';
 import { Summary } from '../ui/Summary';
 import { Text } from '../ui/Text';
 
@@ -20,22 +18,15 @@ export function ExpenseSummary({ details, pill }: Props) {
   return (
     <Summary
       leading={<DateTile date={details.date} />}
-      title={categoryName(details.category, t) || t('expense')}
-      detail={details.description}
-      trailing={
-        <Column gap="xs" style={styles.trailing}>
-          {money && (
-            <Text variant="bodyStrong">
-              {format.money(money.amount, money.currency)}
-            </Text>
-          )}
-          {pill}
-        </Column>
-      }
-    />
+      title={money ? format.money(money.amount, money.currency) : t('expense')}
+      detail={categoryName(details.category, t)}
+      trailing={pill}
+    >
+      {details.description ? (
+        <Text variant="small" numberOfLines={1}>
+          {details.description}
+        </Text>
+      ) : null}
+    </Summary>
   );
 }
-
-const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end' },
-});
