@@ -37,7 +37,13 @@ export const todayShiftSchema = z.object({
   checkOutNote: z.string().nullable(),
   checkpoints: z.object({ scanned: z.int(), total: z.int() }),
   lastCheck: welfareCheckSchema
-    .pick({ status: true, dueAt: true, response: true, respondedAt: true })
+    .pick({
+      status: true,
+      dueAt: true,
+      response: true,
+      respondedAt: true,
+      acknowledgedAt: true,
+    })
     .nullable(),
 });
 export type TodayShift = z.infer<typeof todayShiftSchema>;

@@ -8,6 +8,7 @@ import { ShiftSummary } from '../shifts/ShiftSummary';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Summary } from '../ui/Summary';
+import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { AttendanceButton } from './AttendanceButton';
 import { AttendanceNotice } from './AttendanceNotice';
@@ -23,9 +24,11 @@ function Heading({ shift }: { shift: ShiftDetail }) {
     <Summary
       leading={<IconTile icon={MapPin} />}
       title={shift.site.name}
-      detail={`${shift.role} · ${format.times(shift, shift.site.timeZone)}`}
+      detail={shift.role}
       trailing={status}
-    />
+    >
+      <Text variant="small">{format.times(shift, shift.site.timeZone)}</Text>
+    </Summary>
   );
 }
 

@@ -60,7 +60,7 @@ export function SafetyFrame({
         </Text>
         {children}
       </ScrollView>
-      <Column gap="lg" style={styles.buttons}>
+      <Column gap="md" style={styles.buttons}>
         {buttons}
       </Column>
     </SafeAreaView>
@@ -72,8 +72,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.lg,
-    padding: space.xl,
+    gap: space.md,
+    padding: space.md,
   },
   badge: {
     padding: space.xxl,

@@ -16,17 +16,21 @@ export const keptFresh = { refetchInterval: 15 * SECOND_MS };
 
 const english = resolveLabels({});
 
-function flagsOf({ attendance, checkOutNote }: TodayShift) {
+function Arrival({ shift }: { shift: TodayShift }) {
+  const format = useFormat();
+  const { attendance, checkOutNote, site } = shift;
+  if (!attendance) return null;
   return (
     <>
       <Group gap={4}>
-        {attendance?.flags.map(flag => (
+        {format.time(attendance.checkInAt, site.timeZone)}
+        {attendance.flags.map(flag => (
           <Badge key={flag} color="amber">
             {english[`attendance.flag.${flag}`]}
           </Badge>
         ))}
       </Group>
-      <Text size="sm">{attendance?.outsideReason}</Text>
+      <Text size="sm">{attendance.outsideReason}</Text>
       {checkOutNote && (
         <Text size="sm">Checked out by the office: {checkOutNote}</Text>
       )}
@@ -57,16 +61,13 @@ function layouts(format: Format): Record<TodayView, TableLayout<TodayShift>> {
       detail={`${format.day(shift.startAt, 'short', shift.site.timeZone)} ${format.times(shift, shift.site.timeZone)}`}
     />
   );
-  const arrival = ({ attendance, site }: TodayShift) =>
-    attendance && format.time(attendance.checkInAt, site.timeZone);
   const progress = ({ checkpoints: { scanned, total } }: TodayShift) =>
     total > 0 && `${scanned} of ${total}`;
   const welfare = (shift: TodayShift) => <WelfareBadge shift={shift} />;
   const checkedIn = {
     Worker: who,
     Shift: what,
-    'Checked in': arrival,
-    Flags: flagsOf,
+    'Checked in': (shift: TodayShift) => <Arrival shift={shift} />,
   };
 
   return {

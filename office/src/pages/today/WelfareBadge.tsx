@@ -7,7 +7,7 @@ const looks = {
   missed: { color: 'amber', words: 'Missed a check at' },
   escalated: { color: 'red', words: 'No answer at' },
   answered: { color: 'green', words: 'OK at' },
-  help: { color: 'red', words: 'Asked for help at' },
+  help: { color: 'red', words: 'Help at' },
 };
 
 /** How a worker's latest welfare check stands. */
@@ -16,12 +16,14 @@ export function WelfareBadge({ shift }: { shift: TodayShift }) {
   if (!shift.lastCheck)
     return shift.loneWorker && <Badge color="grey">Lone shift</Badge>;
 
-  const { status, dueAt, response, respondedAt } = shift.lastCheck;
+  const { status, dueAt, response, respondedAt, acknowledgedAt } =
+    shift.lastCheck;
   const { color, words } =
     looks[response === 'ok' ? 'answered' : (response ?? status)];
   return (
-    <Badge color={color}>
+    <Badge color={acknowledgedAt ? 'grey' : color}>
       {words} {format.time(respondedAt ?? dueAt, shift.site.timeZone)}
+      {acknowledgedAt && ', acknowledged'}
     </Badge>
   );
 }

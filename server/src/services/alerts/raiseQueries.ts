@@ -46,22 +46,22 @@ export function raiseHelp(
     ) ${raise('help', now)}`);
 }
 
-/** Escalates the checks too. */
+/** Escalates the checks too. One server takes all of a worker's, with the attendance. */
 export function raiseNoResponse(db: Db, now: Date) {
+  const isOverdue = sql`status in ('due', 'missed')
+    and due_at <= ${addMinutes(now, -safetyTimings.escalatedAfterMin)}`;
   return db.many<RaisedAlert>(sql`
     with troubled as (
-      select checks.id, agency_id, user_id, shift_id
-      from welfare_checks checks join attendance using (shift_id, user_id)
-      where status in ('due', 'missed') and ${isPastGrace(now)}
-        and due_at <= ${addMinutes(now, -safetyTimings.escalatedAfterMin)}
-      for no key update of checks skip locked
+      select agency_id, user_id, shift_id
+      from welfare_checks join attendance using (shift_id, user_id)
+      where ${isOverdue} and ${isPastGrace(now)}
+      for no key update skip locked
     ), raised as (
       ${raise('no_response', now)}
     ), escalated as (
-      update welfare_checks checks set status = 'escalated', alert_id = raised.id
-      from troubled join raised
-        on (raised."userId", raised."shiftId") = (troubled.user_id, troubled.shift_id)
-      where (checks.user_id, checks.id) = (troubled.user_id, troubled.id)
+      update welfare_checks set status = 'escalated', alert_id = raised.id
+      from raised
+      where user_id = raised."userId" and shift_id = raised."shiftId" and ${isOverdue}
     )
     select * from raised`);
 }

@@ -87,7 +87,8 @@ export async function selectTodayShifts(
         from checkpoints where site_id = sites.id and not is_removed
       ) as checkpoints,
       (select json_build_object('status', status, 'dueAt', iso(due_at),
-          'response', response, 'respondedAt', iso(responded_at))
+          'response', response, 'respondedAt', iso(responded_at),
+          'acknowledgedAt', (select iso(acknowledged_at) from alerts where id = alert_id))
         from welfare_checks where shift_id = shifts.id and user_id = page.user_id
         order by due_at desc limit 1
       ) as "lastCheck"
