@@ -9,10 +9,10 @@ import { useLabels } from '../../hooks/useLabels';
 import { openRecord } from '../../navigation/openRecord';
 import { subjectOf, type Subject } from '../../services/notifications/subjects';
 import { colors, type Tone } from '../../styles/tokens';
+import { wordNotification } from '../../utils/wordNotification';
 import type { Icon } from '../ui/Glyph';
 import { Text } from '../ui/Text';
 import { InboxCard } from './InboxCard';
-import { wordNotification } from '../../utils/wordNotification';
 
 const icons: Record<Subject, Icon> = {
   shift: Calendar,

@@ -1,5 +1,6 @@
 import { ApiError, unreachable } from '@rotalight/core/api/ApiError';
 import type { EmittedMessage, Message } from '@rotalight/core/chat/schemas';
+import type { SocketError } from '@rotalight/core/live/events';
 import { SECOND_MS } from '@rotalight/core/time/dates';
 import type { Sender, WriteKind } from '../outbox/WriteKind';
 import { messagesPath, receiveMessage } from './chatCache';
@@ -10,14 +11,14 @@ type QueuedMessage = Omit<EmittedMessage, 'deviceTime'>;
 
 async function emit({ socket, system }: Sender, queued: QueuedMessage) {
   const deviceTime = system.now().toISOString();
-  const answer = await socket
+  const answer = (await socket
     .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
     .emitWithAck('message.send', { ...queued, deviceTime })
     .catch((cause: unknown) => {
       // A silent socket is a dead one, and closing it opens another.
       if (socket.connected) socket.disconnect();
       throw unreachable(cause);
-    });
+    })) as Message | SocketError;
   if ('code' in answer) throw new ApiError(answer.status, answer);
   return answer;
 }
