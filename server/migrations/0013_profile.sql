@@ -36,6 +36,8 @@ create table right_to_work_docs (
     check (status in ('pending', 'verified', 'rejected')),
   reviewer_note text,
   uploaded_at timestamptz not null,
+  -- A document that was uploaded later has been verified too.
+  is_superseded boolean not null default false,
   reviewed_by uuid references users,
   reviewed_at timestamptz,
   check (status <> 'rejected' or reviewer_note is not null),
@@ -45,7 +47,7 @@ create index on right_to_work_docs (user_id, position);
 create index on right_to_work_docs (agency_id, position)
   where status = 'pending';
 create index on right_to_work_docs (agency_id, expires_on, id)
-  where status = 'verified';
+  where status = 'verified' and not is_superseded;
 
 -- A row for each change, so that the details in use stay until it is confirmed.
 create table bank_details (

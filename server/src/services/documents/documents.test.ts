@@ -136,6 +136,15 @@ test('a document is listed as expiring until a newer one is verified', async () 
   assert.deepEqual(await expiring(), []);
 });
 
+test('the newest upload is the current one, whichever was verified last', async () => {
+  const { agency, worker, review, own } = await setUp();
+  const older = await aDocument(worker);
+  const newer = await aVerifiedDocument(agency, worker);
+  await review(older, 'approved');
+  const current = (await own()).filter(document => document.isCurrent);
+  assert.deepEqual(idsOf(current), [newer.id]);
+});
+
 test('a qualification that was taken again is not listed as expiring', async () => {
   const { worker, expiring } = await setUp();
   await anItem(worker, { title: 'First aid', validTo: '2027-02-01' });

@@ -7,7 +7,7 @@ import type {
   NewDocument,
   RightToWorkDoc,
 } from '@rotalight/core/documents/schemas';
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import type { Caller } from '../../context';
 import type { Db } from '../../database/database';
@@ -17,10 +17,7 @@ import { fileJson, workerJson } from '../profile/columns';
 const idKey = z.tuple([id]);
 const expiryKey = z.tuple([date, id]);
 
-const isCurrent = sql`(docs.status = 'verified' and not exists (
-  select from right_to_work_docs newer
-  where newer.user_id = docs.user_id and newer.position > docs.position
-    and newer.status = 'verified'))`;
+const isCurrent = sql`(docs.status = 'verified' and not docs.is_superseded)`;
 
 const documentColumns = sql`
   docs.id, docs.user_id as "userId", docs.doc_type as "docType",
@@ -94,7 +91,31 @@ export function decideDocument(
     returning ${documentColumns}`);
 }
 
+/** Leaves only the newest of a worker's verified documents current. */
+export function supersedeOlderDocuments(db: Db, userId: string) {
+  return db.many<{ id: string }>(sql`
+    update right_to_work_docs docs set is_superseded = true
+    where user_id = ${userId} and ${isCurrent} and position < (
+      select max(position) from right_to_work_docs
+      where user_id = ${userId} and status = 'verified')
+    returning id`);
+}
+
+const currentDocuments = sql`
+  select id, agency_id, user_id, doc_type, null::text as title, expires_on
+  from right_to_work_docs docs where ${isCurrent}`;
+
 /** A qualification is renewed by one of the same title that outlasts it. */
+const currentQualifications = sql`
+  select id, agency_id, user_id, null::text as doc_type, title,
+    valid_to as expires_on
+  from profile_items held
+  where kind = 'qualification' and not exists (
+    select from profile_items renewal
+    where renewal.user_id = held.user_id and renewal.kind = held.kind
+      and lower(renewal.title) = lower(held.title)
+      and coalesce(renewal.valid_to, 'infinity') > held.valid_to)`;
+
 export function selectExpiringBy(
   db: Db,
   agencyId: string,
@@ -102,25 +123,19 @@ export function selectExpiringBy(
   page: PageQuery,
 ) {
   const after = readCursor(page.cursor, expiryKey);
-  return db.many<Omit<Expiring, 'isExpired'>>(sql`
+  // Each source is cut to a page by its own index before the two are merged.
+  const pageFrom = (source: Sql) => sql`
     select due.id, users.id as "userId", ${workerJson} as worker,
       due.doc_type as "docType", due.title, due.expires_on as "expiresOn"
-    from (
-      (select id, user_id, doc_type, null as title, expires_on
-      from right_to_work_docs docs
-      where agency_id = ${agencyId} and ${isCurrent}
-      order by expires_on, id)
-      union all
-      (select id, user_id, null, title, valid_to from profile_items held
-      where agency_id = ${agencyId} and kind = 'qualification' and not exists (
-        select from profile_items renewal
-        where renewal.user_id = held.user_id and renewal.kind = held.kind
-          and lower(renewal.title) = lower(held.title)
-          and coalesce(renewal.valid_to, 'infinity') > held.valid_to)
-      order by valid_to, id)
-    ) due join users on users.id = due.user_id
-    where due.expires_on <= ${horizon} and users.status = 'active'
+    from (${source}) due join users on users.id = due.user_id
+    where due.agency_id = ${agencyId} and due.expires_on <= ${horizon}
+      and users.status = 'active'
       ${after ? sql`and (due.expires_on, due.id) > (${after[0]}, ${after[1]})` : empty}
     order by due.expires_on, due.id
+    limit ${page.limit + 1}`;
+
+  return db.many<Omit<Expiring, 'isExpired'>>(sql`
+    (${pageFrom(currentDocuments)}) union all (${pageFrom(currentQualifications)})
+    order by "expiresOn", id
     limit ${page.limit + 1}`);
 }

@@ -5,8 +5,13 @@ import { wallClock } from '@rotalight/core/time/zone';
 import type { CallerContext } from '../../context';
 import { selectAgency } from '../agency/queries';
 import { notify } from '../notifications/notify';
+import { lockWorker } from '../profile/queries';
 import { brokenRule, conflict, notFound } from '../refusals';
-import { decideDocument, selectDocument } from './queries';
+import {
+  decideDocument,
+  selectDocument,
+  supersedeOlderDocuments,
+} from './queries';
 
 export async function reviewDocument(
   context: CallerContext,
@@ -27,10 +32,13 @@ export async function reviewDocument(
   }
 
   return db.transaction(async tx => {
+    await lockWorker(tx, document.userId);
     const decided = await decideDocument(tx, caller, documentId, review, now);
     if (!decided) {
       throw conflict('already_reviewed', 'This document is already reviewed.');
     }
+    const superseded = await supersedeOlderDocuments(tx, decided.userId);
+
     await notify(context, tx, [
       {
         kind: `document_${review.decision}`,
@@ -41,6 +49,7 @@ export async function reviewDocument(
         reason: review.reason,
       },
     ]);
-    return decided;
+    const isOvertaken = superseded.some(({ id }) => id === decided.id);
+    return isOvertaken ? { ...decided, isCurrent: false } : decided;
   });
 }
