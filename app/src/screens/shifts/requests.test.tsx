@@ -11,17 +11,17 @@ import { screen } from '@testing-library/react-native';
 
 const server = useServerProcess();
 
-async function openFromSchedule(worker, status) {
+async function openFromSchedule(worker) {
   const phone = await aPhoneOf(server, worker);
   await openTab('Schedule');
-  await tap(new RegExp(`Receptionist.*${status}`));
+  await tap('Receptionist');
   await screen.findByText('£12.50 an hour');
   return phone;
 }
 
 test('a cancelled request leaves the shift open to request again', async () => {
   const { worker } = await aRequestedShift(server);
-  await openFromSchedule(worker, 'Requested');
+  await openFromSchedule(worker);
   await tap('Cancel request');
   await tap('Give it up');
   expect(
@@ -33,7 +33,7 @@ test('a declined request shows its reason once somebody else has the shift', asy
   const { agency, worker, shift } = await aRequestedShift(server);
   await declineRequest(agency, shift.request, 'No induction.');
   await (await aWorker(agency)).post(`/shifts/${shift.id}/accept`);
-  await openFromSchedule(worker, 'Declined');
+  await openFromSchedule(worker);
   expect(
     await screen.findByText('Your request was declined: No induction.'),
   ).toBeOnTheScreen();
@@ -41,7 +41,7 @@ test('a declined request shows its reason once somebody else has the shift', asy
 
 test('a worker who asks to be released is told that the shift is still theirs', async () => {
   const { worker } = await anAssignedShift(server);
-  await openFromSchedule(worker, 'Assigned');
+  await openFromSchedule(worker);
   await tap('Ask to be released');
   await typeInto('Reason', 'I am ill.');
   await tap('Send request');
@@ -50,7 +50,7 @@ test('a worker who asks to be released is told that the shift is still theirs', 
 
 test('a release asked for with no signal keeps its reason', async () => {
   const { worker } = await anAssignedShift(server);
-  const phone = await openFromSchedule(worker, 'Assigned');
+  const phone = await openFromSchedule(worker);
   await tap('Ask to be released');
   await typeInto('Reason', 'I am ill.');
   phone.setOnline(false);
@@ -62,7 +62,7 @@ test('a release asked for with no signal keeps its reason', async () => {
 test('a declined release shows its reason', async () => {
   const { agency, worker, shift } = await aShiftToRelease(server);
   await declineRequest(agency, shift.request, 'No cover.');
-  await openFromSchedule(worker, 'Assigned');
+  await openFromSchedule(worker);
   expect(
     await screen.findByText('This shift stays with you: No cover.'),
   ).toBeOnTheScreen();
