@@ -4,12 +4,12 @@ import type { Expiring } from '@rotalight/core/documents/schemas';
 import { PagedTable } from '../../components/PagedTable';
 import { TwoLines } from '../../components/TwoLines';
 import { useFormat } from '../../hooks/useAgency';
+import { useLabels } from '../../hooks/useLabels';
 import { useList } from '../../hooks/useQueries';
-import { useLabels } from './useLabels';
 import { WorkerButton } from './WorkerButton';
 
 export function ExpiringPanel() {
-  const labels = useLabels();
+  const t = useLabels();
   const format = useFormat();
   const list = useList<Expiring>('/admin/expiring');
   return (
@@ -22,10 +22,8 @@ export function ExpiringPanel() {
         ),
         What: ({ docType, title }) => (
           <TwoLines
-            main={docType ? labels[`documentType.${docType}`] : title}
-            detail={
-              docType ? labels.rightToWork : labels['qualification.title']
-            }
+            main={docType ? t(`documentType.${docType}`) : title}
+            detail={docType ? t('rightToWork') : t('qualification.title')}
           />
         ),
         'Valid until': ({ expiresOn }) => format.date(expiresOn, 'medium'),

@@ -10,13 +10,13 @@ import { Loaded } from '../../components/Loaded';
 import { PagedTable } from '../../components/PagedTable';
 import { RowsTable } from '../../components/RowsTable';
 import { useFormat } from '../../hooks/useAgency';
+import { useLabels } from '../../hooks/useLabels';
 import { useList, useRecord } from '../../hooks/useQueries';
 import { Account } from './Account';
 import { CheckBadge } from './CheckBadge';
 import { Facts } from './Facts';
 import { FullNumberButton } from './FullNumberButton';
 import { useDocumentColumns } from './useDocumentColumns';
-import { useLabels } from './useLabels';
 
 function Part({ title, children }: { title: string; children: ReactNode }) {
   return (
@@ -51,7 +51,7 @@ function Accounts({ userId }: { userId: string }) {
 }
 
 function Background({ items }: { items: ProfileItem[] }) {
-  const labels = useLabels();
+  const t = useLabels();
   const format = useFormat();
   const kinds = itemKinds.filter(kind =>
     items.some(item => item.kind === kind),
@@ -62,24 +62,21 @@ function Background({ items }: { items: ProfileItem[] }) {
       <Group justify="space-between" mb="xs">
         <Text fw={600}>{item.title}</Text>
         {item.fileId && (
-          <FileButton
-            fileId={item.fileId}
-            title={labels[`${item.kind}.file`]}
-          />
+          <FileButton fileId={item.fileId} title={t(`${item.kind}.file`)} />
         )}
       </Group>
       <Facts facts={itemFacts(item, format)} />
     </Card>
   );
   return kinds.map(kind => (
-    <Part key={kind} title={labels[`${kind}.section`]}>
+    <Part key={kind} title={t(`${kind}.section`)}>
       {items.filter(item => item.kind === kind).map(card)}
     </Part>
   ));
 }
 
 export function WorkerProfile({ userId }: { userId: string }) {
-  const labels = useLabels();
+  const t = useLabels();
   const format = useFormat();
   const query = useRecord<Profile>(`/admin/staff/${userId}/profile`);
   const documents = useList<RightToWorkDoc>(`/admin/staff/${userId}/documents`);
@@ -90,14 +87,14 @@ export function WorkerProfile({ userId }: { userId: string }) {
       {profile => (
         <Stack gap="lg">
           <Facts facts={personalFacts(profile, format)} />
-          <Part title={labels.rightToWork}>
+          <Part title={t('rightToWork')}>
             <PagedTable
               list={documents}
               columns={documentColumns}
               empty="No documents have been sent."
             />
           </Part>
-          <Part title={labels.bankDetails}>
+          <Part title={t('bankDetails')}>
             <Accounts userId={userId} />
           </Part>
           <Background items={profile.items} />

@@ -2,15 +2,15 @@ import type { RightToWorkDoc } from '@rotalight/core/documents/schemas';
 import { FileButton } from '../../components/FileButton';
 import type { TableLayout } from '../../components/RowsTable';
 import { useFormat } from '../../hooks/useAgency';
+import { useLabels } from '../../hooks/useLabels';
 import { CheckBadge } from './CheckBadge';
-import { useLabels } from './useLabels';
 
 export function useDocumentColumns(): TableLayout<RightToWorkDoc>['columns'] {
-  const labels = useLabels();
+  const t = useLabels();
   const format = useFormat();
   return {
     Document: ({ fileId, docType }) => (
-      <FileButton fileId={fileId} title={labels[`documentType.${docType}`]} />
+      <FileButton fileId={fileId} title={t(`documentType.${docType}`)} />
     ),
     Expires: ({ expiresOn }) =>
       expiresOn ? format.date(expiresOn, 'medium') : 'No expiry',
