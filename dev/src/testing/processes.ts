@@ -28,6 +28,7 @@ export async function startProcess(
 
   return {
     match,
+    pid: child.pid,
     output: () => output,
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
