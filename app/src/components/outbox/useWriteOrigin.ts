@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Clipboard from 'react-native-feather/icons/Clipboard';
 import Clock from 'react-native-feather/icons/Clock';
 import MapPin from 'react-native-feather/icons/MapPin';
+import MessageCircle from 'react-native-feather/icons/MessageCircle';
+import Shield from 'react-native-feather/icons/Shield';
+import ShoppingBag from 'react-native-feather/icons/ShoppingBag';
 import { useFormat } from '../../hooks/useAgency';
 import { useMyShifts } from '../../hooks/useShifts';
 import type { Write } from '../../services/outbox/writeKinds';
@@ -16,7 +20,7 @@ type Origin = {
 /** Where a write was made, and the way back there. */
 export function useWriteOrigin({ kind, body }: Write): Origin {
   const format = useFormat();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const { data: myShifts } = useMyShifts();
 
   function describeShift(shiftId: string) {
@@ -32,16 +36,44 @@ export function useWriteOrigin({ kind, body }: Write): Origin {
         icon: Clock,
         detail:
           describeShift(body.shiftId) ?? format.day(body.startAt, 'short'),
-        open: () => navigate('Timesheet', { shiftId: body.shiftId }),
+        open: () => navigation.navigate('Timesheet', { shiftId: body.shiftId }),
       };
-    default: {
-      const { shiftId } = body;
-      if (!shiftId) return { icon: MapPin };
+    case 'expense':
+      return {
+        icon: ShoppingBag,
+        detail: `${format.money(body.amount, body.currency)}, ${body.description}`,
+        open: () => navigation.navigate('ExpenseForm', { writeId: body.id }),
+      };
+    case 'report':
+      return {
+        icon: Clipboard,
+        detail: body.form.title,
+        open: () =>
+          navigation.navigate('ReportForm', {
+            formId: body.formId,
+            writeId: body.id,
+          }),
+      };
+    case 'message':
+      return {
+        icon: MessageCircle,
+        detail: body.body,
+        open: () =>
+          navigation.navigate('Thread', {
+            conversationId: body.conversationId,
+          }),
+      };
+    case 'checkIn':
+    case 'checkOut':
+    case 'scan':
       return {
         icon: MapPin,
-        detail: describeShift(shiftId),
-        open: () => navigate('Shift', { shiftId }),
+        detail: describeShift(body.shiftId),
+        open: () => navigation.navigate('Shift', { shiftId: body.shiftId }),
       };
-    }
+    case 'welfareOk':
+    case 'help':
+    case 'helpPosition':
+      return { icon: Shield };
   }
 }

@@ -1,23 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
-import Clock from 'react-native-feather/icons/Clock';
 import { useIsModuleOn } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
-import { useUnsignedCount } from '../../hooks/useTimesheets';
+import { useTimesheetsDestination } from '../../navigation/destinations/timesheets';
 import { StatTile } from '../ui/StatTile';
 
 export function UnsignedTimesheetsTile() {
   const t = useLabels();
-  const navigation = useNavigation();
-  const count = useUnsignedCount();
+  const { icon, count, open } = useTimesheetsDestination();
   if (!useIsModuleOn('timesheets')) return null;
-
   return (
     <StatTile
-      icon={Clock}
-      tone={count > 0 ? 'amber' : 'grey'}
+      icon={icon}
+      tone="amber"
       count={count}
       label={t('timesheets.unsigned')}
-      onPress={() => navigation.navigate('Timesheets')}
+      onPress={open}
     />
   );
 }

@@ -4,7 +4,7 @@ import { useUnsignedCount } from '../../hooks/useTimesheets';
 import { navigationRef } from '../navigationRef';
 import type { Destination } from './Destination';
 
-export function useTimesheetsDestination(): Destination {
+export function useTimesheetsDestination(): Required<Destination> {
   const t = useLabels();
   return {
     icon: Clock,

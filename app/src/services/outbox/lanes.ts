@@ -5,14 +5,18 @@ export function laneOf(write: Write): Lane {
   return writeKinds[write.kind].lane;
 }
 
-/**
- * The write that a lane should send now. Each lane keeps its order. Paperwork
- * also waits for whatever came before it; the other two wait for nothing.
- */
+/** The write that a lane should send now. */
 export function nextInLane(writes: Write[], lane: Lane): Write | undefined {
   const waiting = writes.filter(write => !write.refusal);
-  const inLane = waiting.filter(write => laneOf(write) === lane);
-  // A call for help goes ahead even of the position that follows an earlier one.
-  const next = inLane.find(write => write.kind === 'help') ?? inLane[0];
-  return lane === 'paperwork' && next !== waiting[0] ? undefined : next;
+  const oldest = waiting.find(write => laneOf(write) === lane);
+  switch (lane) {
+    case 'help':
+      // A second call doesn't wait for the position that follows the first.
+      return waiting.find(write => write.kind === 'help') ?? oldest;
+    case 'safety':
+      return oldest;
+    case 'paperwork':
+      // It waits for whatever came before it, in any lane.
+      return oldest === waiting[0] ? oldest : undefined;
+  }
 }

@@ -3,7 +3,7 @@ export const outboxLabels = {
   'outbox.refused': '{{n}} could not be sent. See why.',
   'outbox.hint':
     'These are saved on this phone. Those that are queued are sent while the app is open.',
-  'outbox.empty': 'Everything is sent',
+  'outbox.empty': 'Nothing is waiting',
   'outbox.emptyHint': 'What you do with no signal waits here.',
   'outbox.tryNow': 'Try now',
   'outbox.open': 'Open',
