@@ -48,20 +48,23 @@ export function raiseHelp(
 
 /** Escalates the checks too. One server takes all of a worker's, with the attendance. */
 export function raiseNoResponse(db: Db, now: Date) {
-  const isOverdue = sql`status in ('due', 'missed')
-    and due_at <= ${addMinutes(now, -safetyTimings.escalatedAfterMin)}`;
+  const overdueAt = addMinutes(now, -safetyTimings.escalatedAfterMin);
+  // The update names no status, or PostgreSQL would read the whole index of
+  // waiting checks once for each alert.
   return db.many<RaisedAlert>(sql`
     with troubled as (
       select agency_id, user_id, shift_id
       from welfare_checks join attendance using (shift_id, user_id)
-      where ${isOverdue} and ${isPastGrace(now)}
+      where status in ('due', 'missed') and due_at <= ${overdueAt}
+        and ${isPastGrace(now)}
       for no key update skip locked
     ), raised as (
       ${raise('no_response', now)}
     ), escalated as (
       update welfare_checks set status = 'escalated', alert_id = raised.id
       from raised
-      where user_id = raised."userId" and shift_id = raised."shiftId" and ${isOverdue}
+      where user_id = raised."userId" and shift_id = raised."shiftId"
+        and due_at <= ${overdueAt} and response is null and alert_id is null
     )
     select * from raised`);
 }
