@@ -65,9 +65,10 @@ test('signing out erases the cache', async () => {
 test('the next user neither sees nor sends what the last one queued', async () => {
   const { agency, phone } = await queueCheckIn();
   await signOutAnyway();
+  const next = await aWorker(agency);
   phone.setOnline(true);
 
-  await phone.signIn(await aWorker(agency));
+  await phone.signIn(next);
 
   expect(await screen.findByText('No upcoming shifts')).toBeOnTheScreen();
   expect(phone.network.calls).not.toContain('POST /attendance');
