@@ -5,17 +5,24 @@ import type { Pool } from 'pg';
 import { buildApp } from './app';
 import type { Context } from './context';
 import { createDatabase } from './database/database';
+import { drainConnections } from './drainConnections';
 import { startMailQueue } from './jobs/mailQueue';
 import { startSweep } from './jobs/sweep';
 import { acceptSockets } from './sockets/acceptSockets';
-import { createLive, createSocketServer } from './sockets/live';
+import { lendToAdapter } from './sockets/adapterPool';
+import {
+  createLive,
+  createSocketServer,
+  makeSocketsCatchUp,
+} from './sockets/live';
 
 type Parts = Omit<Context, 'db' | 'mailQueue' | 'live'> & { pool: Pool };
 
 /** Starts the API, its sockets and its jobs on the parts that it is handed. */
 export async function startServer({ pool, ...parts }: Parts) {
   const mailQueue = await startMailQueue(pool, parts.mailer, parts.log);
-  const io = createSocketServer(pool, parts.log);
+  const lent = lendToAdapter(pool, () => makeSocketsCatchUp(io));
+  const io = createSocketServer(lent.pool, parts.log);
   const context: Context = {
     ...parts,
     db: createDatabase(pool),
@@ -34,9 +41,10 @@ export async function startServer({ pool, ...parts }: Parts) {
     sweep: sweep.runNow,
     /** Lets running calls and mails finish. */
     async stop() {
-      await sweep.stop();
       sockets.stop();
-      await io.close();
+      lent.stop();
+      drainConnections(http);
+      await Promise.all([io.close(), sweep.stop()]);
       await mailQueue.stop();
     },
   };

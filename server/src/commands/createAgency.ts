@@ -4,6 +4,7 @@ import { createLogger } from '../config/logger';
 import { readDatabaseUrl } from '../config/settings';
 import { createDatabase } from '../database/database';
 import { createPool } from '../database/pool';
+import { requireMigratedDatabase } from '../database/readiness';
 import { createAgency } from '../services/agency/createAgency';
 import { parseInput } from '../services/refusals';
 import { runCommand } from './runCommand';
@@ -23,7 +24,9 @@ runCommand(async () => {
     timeZone: values['time-zone'],
   });
 
-  const pool = createPool(readDatabaseUrl(process.env), 1, createLogger());
+  const databaseUrl = readDatabaseUrl(process.env);
+  await requireMigratedDatabase(databaseUrl);
+  const pool = createPool(databaseUrl, 1, createLogger());
   const agency = await createAgency(createDatabase(pool), details, new Date());
   await pool.end();
   console.log(`Created ${agency.name} (${agency.id}).`);

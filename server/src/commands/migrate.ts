@@ -1,9 +1,12 @@
 import { readDatabaseUrl } from '../config/settings';
 import { migrate } from '../database/migrate';
+import { requireReachableDatabase } from '../database/readiness';
 import { runCommand } from './runCommand';
 
 runCommand(async () => {
-  const ran = await migrate(readDatabaseUrl(process.env));
+  const databaseUrl = readDatabaseUrl(process.env);
+  await requireReachableDatabase(databaseUrl);
+  const ran = await migrate(databaseUrl);
   for (const name of ran) console.log(`Ran ${name}`);
   console.log('The database is up to date.');
 });

@@ -1,9 +1,9 @@
 import { config } from 'dotenv';
 
-function describe(error: unknown): string {
+export function describeFailure(error: unknown): string {
   // A host with several addresses fails with one error an address.
   if (error instanceof AggregateError)
-    return error.errors.map(describe).join('\n');
+    return error.errors.map(describeFailure).join('\n');
   return error instanceof Error ? error.message : String(error);
 }
 
@@ -11,7 +11,7 @@ function describe(error: unknown): string {
 export function runCommand(command: () => Promise<void>): void {
   config({ quiet: true });
   command().catch((error: unknown) => {
-    console.error(describe(error));
+    console.error(describeFailure(error));
     process.exit(1);
   });
 }

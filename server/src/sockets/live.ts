@@ -29,6 +29,11 @@ export function createSocketServer(pool: Pool, log: Logger): SocketServer {
   });
 }
 
+/** A client whose connection drops comes back, and fetches what it has missed. */
+export function makeSocketsCatchUp(io: SocketServer): void {
+  for (const socket of io.sockets.sockets.values()) socket.conn.close();
+}
+
 export function roomsOf(caller: Caller): string[] {
   return [
     `user:${caller.userId}`,
