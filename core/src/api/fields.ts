@@ -52,7 +52,8 @@ export const timeOfDay = z.iso.time({ precision: -1, ...says('invalid.time') });
 
 export const instant = z.iso
   .datetime({ offset: true })
-  // PostgreSQL takes no larger one.
+  // PostgreSQL takes neither endless decimals nor a larger offset.
+  .refine(value => !/\.\d{10}/.test(value), 'Use nine decimals at most.')
   .refine(
     value => !/[+-](1[6-9]|2\d):\d\d$/.test(value),
     'Use an offset under 16 hours.',

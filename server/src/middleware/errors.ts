@@ -11,6 +11,12 @@ const unreadableRequest = z.object({
   limit: z.number().optional(),
 });
 
+const headerProblems: Record<number, string> = {
+  412: 'The file does not meet the request’s If- header.',
+  415: 'The body’s charset or Content-Encoding is not supported.',
+  416: 'The Range header lies outside the file.',
+};
+
 export function toApiError(error: unknown, log: Logger): ApiError {
   if (error instanceof ApiError) return error;
 
@@ -20,7 +26,9 @@ export function toApiError(error: unknown, log: Logger): ApiError {
     return new ApiError(413, { code: 'too_large', message });
   }
   if (unreadable) {
-    const message = 'The path or the JSON body could not be read.';
+    const message =
+      headerProblems[unreadable.status] ??
+      'The path or the JSON body could not be read.';
     return new ApiError(400, { code: 'bad_request', message });
   }
 
@@ -43,6 +51,7 @@ export function handleErrors(log: Logger): ErrorRequestHandler {
   return (error, _request, response, next) => {
     if (response.headersSent) return next(error);
     const { status, body } = toApiError(error, log);
-    response.status(status).json(body);
+    // A download may already have set its own type.
+    response.status(status).type('json').json(body);
   };
 }
