@@ -1,4 +1,5 @@
 import type { Agency, NewAgency } from '@rotalight/core/agency/schemas';
+import type { SignIn } from '@rotalight/core/auth/schemas';
 import type { Mail } from '@rotalight/server/config/mailer';
 
 /** What a test can do to a server besides calling it. */
@@ -14,6 +15,8 @@ export type ServerControls = {
   /** What the server has logged as errors during this test. */
   errors(): Promise<string[]>;
   createAgency(details: NewAgency): Promise<Agency>;
+  /** For a file with more people than one network address may ask codes for. */
+  signInWithoutCode(email: string): Promise<SignIn>;
   query(statement: string, values?: unknown[]): Promise<unknown[]>;
   /** Starts one more server on the same database, for this test. Gives its address. */
   startAnother(): Promise<string>;

@@ -18,19 +18,26 @@ export const places = {
   farAway: { lat: 51.518, lng: -0.12, accuracyM: 10 },
 };
 
+export const usualAgency = {
+  name: 'Harbour Staffing',
+  timeZone: 'Europe/London',
+  currency: 'GBP',
+  locale: 'en-GB',
+};
+
+export const usualWorker = {
+  firstName: 'Ana',
+  lastName: 'Silva',
+  employmentType: 'employee',
+};
+
 export function anEmail(): string {
   return `${randomUUID()}@example.com`;
 }
 
 export async function anAgency(server: TestServer, config?: ConfigChange) {
   const email = anEmail();
-  const { id } = await server.createAgency({
-    name: 'Harbour Staffing',
-    email,
-    timeZone: 'Europe/London',
-    currency: 'GBP',
-    locale: 'en-GB',
-  });
+  const { id } = await server.createAgency({ ...usualAgency, email });
   const coordinator = await signIn(server, email, id);
   if (config) await recordFrom(coordinator.patch('/admin/config', config));
   return { id, server, coordinator };
@@ -40,13 +47,7 @@ export async function aWorker(
   agency: TestAgency,
   details?: Partial<Invitation>,
 ) {
-  const invitation = {
-    email: anEmail(),
-    firstName: 'Ana',
-    lastName: 'Silva',
-    employmentType: 'employee',
-    ...details,
-  };
+  const invitation = { ...usualWorker, email: anEmail(), ...details };
   await recordFrom(agency.coordinator.post('/admin/staff', invitation));
   return signIn(agency.server, invitation.email, agency.id);
 }

@@ -23,16 +23,20 @@ export async function startProcess(
     }
     child.stdout.on('data', collect);
     child.stderr.on('data', collect);
-    child.on('exit', () => reject(new Error(`${entry} stopped:\n${output}`)));
+    child.on('close', code =>
+      reject(new Error(`${entry} stopped with code ${code}:\n${output}`)),
+    );
   });
 
   return {
     match,
     pid: child.pid,
     output: () => output,
+    /** Resolves to its exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       await exited;
+      return child.exitCode;
     },
   };
 }

@@ -9,6 +9,7 @@ import { createDatabase } from '@rotalight/server/database/database';
 import { createPool } from '@rotalight/server/database/pool';
 import { createAgency } from '@rotalight/server/services/agency/createAgency';
 import { startServer } from '@rotalight/server/startServer';
+import { signInWithoutCode } from '../backstage';
 import { databaseUrl, dropDatabase } from '../databases';
 import { devEnvironment } from '../environment';
 import { createTestDatabase } from './testDatabase';
@@ -51,6 +52,8 @@ export async function startTestServer(): Promise<TestServer> {
   const settings = readSettings({ ...devEnvironment, PORT: '0' });
   const filesFolder = await mkdtemp(path.join(tmpdir(), 'rotalight-'));
   const files = await openFileStore(filesFolder);
+  const db = createDatabase(pool);
+  const clock = { now: () => state.now };
   const start = () =>
     startServer({
       settings,
@@ -58,7 +61,7 @@ export async function startTestServer(): Promise<TestServer> {
       files,
       mailer,
       log,
-      clock: { now: () => state.now },
+      clock,
     });
   const first = await start();
   const others: (typeof first)[] = [];
@@ -80,8 +83,9 @@ export async function startTestServer(): Promise<TestServer> {
     mailsTo: address =>
       Promise.resolve(mails.filter(mail => mail.to === address)),
     errors: () => Promise.resolve(state.errors),
-    createAgency: details =>
-      createAgency(createDatabase(pool), details, state.now),
+    createAgency: details => createAgency(db, details, state.now),
+    signInWithoutCode: email =>
+      signInWithoutCode({ db, settings, clock }, email),
     query: async (statement, values) =>
       (await pool.query<object>(statement, values)).rows,
     async startAnother() {

@@ -33,6 +33,7 @@ export function useServerProcess(): TestServer {
     setMailDown: remote('setMailDown'),
     errors: remote('errors'),
     createAgency: remote('createAgency'),
+    signInWithoutCode: remote('signInWithoutCode'),
     query: remote('query'),
     startAnother: remote('startAnother'),
     reset: remote('reset'),
