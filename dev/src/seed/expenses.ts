@@ -4,6 +4,7 @@ import { wallClock } from '@rotalight/core/time/zone';
 import { recordFrom, type Client } from '../testing/client';
 import { anExpense } from '../testing/expenses';
 import { aFile } from '../testing/files';
+import { exportForPayroll } from '../testing/pay';
 import type { Cast } from './cast';
 import { drawReceipt } from './receipt';
 import { workedShift } from './workedShift';
@@ -65,7 +66,13 @@ export async function seedExpenses({
   const decide = ({ id }: Expense, review: Review) =>
     recordFrom(coordinator.post(`/admin/expenses/${id}/review`, review));
 
-  await decide(await claim(employee, 'boots', 9), { decision: 'approved' });
+  const boots = await claim(employee, 'boots', 9);
+  await decide(boots, { decision: 'approved' });
+  const batch = await recordFrom<{ id: string }>(
+    exportForPayroll({ coordinator }, 'expenses', boots.date),
+  );
+  await recordFrom(coordinator.post(`/admin/payroll/exports/${batch.id}/paid`));
+
   await decide(await claim(employee, 'parking', 4), { decision: 'approved' });
   await decide(await claim(employee, 'lunch', 3), {
     decision: 'rejected',

@@ -3,7 +3,7 @@ import { aShift, aWorker } from '@rotalight/dev/testing/builders';
 import { anOpenExpenseForm } from '@rotalight/dev/testing/expenseForm';
 import { openFromMenu, tap, typeInto } from '@rotalight/dev/testing/gestures';
 import { useServerProcess } from '@rotalight/dev/testing/useServerProcess';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 const server = useServerProcess();
 
@@ -106,9 +106,11 @@ test('a claim whose reply is lost is sent again, and stored once', async () => {
   const { phone, storedClaims } = await aFilledForm();
   phone.network.failOnce('POST /expenses', 'lostReply');
   await submit();
-  expect(
-    phone.network.calls.filter(call => call === 'POST /expenses'),
-  ).toHaveLength(2);
+  await waitFor(() =>
+    expect(
+      phone.network.calls.filter(call => call === 'POST /expenses'),
+    ).toHaveLength(2),
+  );
   expect(await storedClaims()).toHaveLength(1);
 });
 
