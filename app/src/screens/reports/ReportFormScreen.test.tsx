@@ -157,6 +157,7 @@ test('a refused report opens filled in, and is replaced once mended', async () =
   await attach(phone);
   phone.setOnline(false);
   await submit('Queued');
+  phone.network.sabotage(call => call === 'POST /files' && 'lostRequest');
   await phone.device.files.remove(phone.getKeptFiles()[0]);
   phone.setOnline(true);
 
