@@ -29,3 +29,4 @@ create unique index one_timesheet_a_shift on timesheets (shift_id, user_id)
   where not is_replaced;
 create index on timesheets (user_id, start_at, id);
 create index on timesheets (agency_id, status, start_at, id);
+create index on timesheets (shift_id) where is_replaced;

@@ -60,7 +60,13 @@ export const timesheetSchema = signedWork.extend({
   rejectionReason: freeText.nullable(),
   submittedAt: instant,
   flags: z.array(
-    z.enum(['no_attendance', 'signed_early', 'shift_changed', 'clock']),
+    z.enum([
+      'no_attendance',
+      'rejected_before',
+      'signed_early',
+      'shift_changed',
+      'clock',
+    ]),
   ),
   shift: workedShiftSchema,
 });

@@ -15,11 +15,13 @@ import { Notice } from '../ui/Notice';
 /** An ordinary send is over sooner, and shouldn't make the screen jump. */
 const SLOW_AFTER_MS = 5 * SECOND_MS;
 
+const useIsInOutbox = () => useRoute().name === 'Outbox';
+
 function Strip(
   notice: Pick<ComponentProps<typeof Notice>, 'tone' | 'icon' | 'message'>,
 ) {
   const navigation = useNavigation();
-  const isInOutbox = useRoute().name === 'Outbox';
+  const isInOutbox = useIsInOutbox();
   const opensOutbox = useOutbox().length > 0 && !isInOutbox;
   return (
     <Notice
@@ -49,9 +51,10 @@ export function SyncStrip() {
   const t = useLabels();
   const isOnline = useIsOnline();
   const { waiting, refused } = useOutboxByState();
+  const isInOutbox = useIsInOutbox();
   const [oldest] = waiting;
 
-  if (refused.length > 0) {
+  if (refused.length > 0 && !isInOutbox) {
     const message = t('outbox.refused', { n: refused.length });
     return <Strip tone="red" icon={AlertCircle} message={message} />;
   }

@@ -29,6 +29,11 @@ const flags = sql`
       select from attendance
       where shift_id = timesheets.shift_id and user_id = timesheets.user_id
     ) then 'no_attendance' end,
+    case when exists (
+      select from timesheets earlier
+      where earlier.shift_id = timesheets.shift_id and earlier.is_replaced
+        and earlier.user_id = timesheets.user_id and earlier.id <> timesheets.id
+    ) then 'rejected_before' end,
     case when timesheets.end_at > timesheets.submitted_at + interval '15 minutes'
       then 'signed_early' end,
     case when shifts.status = 'cancelled'

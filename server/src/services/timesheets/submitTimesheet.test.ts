@@ -69,6 +69,12 @@ test('a correction takes the place of a rejected timesheet', async () => {
   assert.deepEqual(await listed(worker), [[correction.id, 'submitted']]);
 });
 
+test('a correction says that an earlier timesheet was rejected', async () => {
+  const { agency, worker, shift } = await aPastShift(server);
+  await reject(agency, await signFor(worker, shift));
+  assert.ok((await signFor(worker, shift)).flags.includes('rejected_before'));
+});
+
 test('a late repeat of a rejected timesheet leaves it rejected', async () => {
   const { agency, worker, shift } = await aPastShift(server);
   const { id } = await signFor(worker, shift);
