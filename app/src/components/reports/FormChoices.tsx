@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReportForm } from '@rotalight/core/reports/forms';
 import { StyleSheet } from 'react-native';
 import ChevronRight from 'react-native-feather/icons/ChevronRight';
 import Edit3 from 'react-native-feather/icons/Edit3';
 import Info from 'react-native-feather/icons/Info';
-import type { ReportForm } from '@rotalight/core/reports/forms';
 import { useLabels } from '../../hooks/useLabels';
 import { colors, space } from '../../styles/tokens';
 import { Card } from '../ui/Card';
