@@ -1,3 +1,5 @@
+import { clearTimeout, setTimeout } from 'node:timers';
+
 const PAUSE_MS = 500;
 
 /** Runs a task now and then twice a second, never twice at once. It must not reject. */

@@ -22,7 +22,10 @@ export async function answerOk(
     if (!(error instanceof Problem)) throw error;
     // A full disk must not raise a false alarm, so the answer goes unqueued.
     const stamp = { id: uuid(), at: system.now().toISOString() };
-    await safetyWrites.welfareOk.send(account, { ...answer, ...stamp });
+    await safetyWrites.welfareOk.send(
+      { ...account, system },
+      { ...answer, ...stamp },
+    );
   }
 }
 
