@@ -1,11 +1,9 @@
-import { clearTimeout, setTimeout } from 'node:timers';
-
 const PAUSE_MS = 500;
 
 /** Runs a task now and then twice a second, never twice at once. It must not reject. */
 export function repeat(task: () => Promise<unknown>) {
   let lastRun: Promise<unknown> = Promise.resolve();
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
   /** Resolves after a whole run that began after this call. */
