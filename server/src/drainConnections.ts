@@ -1,4 +1,5 @@
 import type { Server } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
 
 /** Under the 30 seconds that most hosts allow before they kill a process. */
 const PATIENCE_MS = 25_000;
@@ -9,5 +10,7 @@ export function drainConnections(http: Server) {
   http.prependListener('request', (_request, response) =>
     response.setHeader('Connection', 'close'),
   );
-  setTimeout(() => http.closeAllConnections(), PATIENCE_MS).unref();
+  void setTimeout(PATIENCE_MS, null, { ref: false }).then(() =>
+    http.closeAllConnections(),
+  );
 }

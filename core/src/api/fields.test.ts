@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { decimal, email, text } from './fields';
+import { decimal, email, instant, text } from './fields';
 
 test('an address is trimmed and lower-cased', () => {
   assert.equal(email.parse('Ana@Example.com '), 'ana@example.com');
@@ -12,6 +12,11 @@ test('a number takes a decimal comma', () => {
 
 test('a number with two separators is refused', () => {
   assert.equal(decimal.safeParse('1,250.40').success, false);
+});
+
+test('an instant with more decimals than a clock gives is refused', () => {
+  const endless = `2027-03-01T08:45:00.${'9'.repeat(200)}Z`;
+  assert.equal(instant.safeParse(endless).success, false);
 });
 
 test('text keeps emoji', () => {

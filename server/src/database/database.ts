@@ -1,5 +1,6 @@
 import { DatabaseError, type Pool, type PoolClient } from 'pg';
 import type { Sql } from 'sql-template-tag';
+import { isDatabaseOutage } from './outage';
 
 /** Runs statements, on the pool or inside a transaction. */
 export type Db = {
@@ -54,12 +55,20 @@ function runOn(connection: Pool | PoolClient): Db {
   };
 }
 
+function rollsBack(client: PoolClient): Promise<boolean> {
+  return client.query('rollback').then(
+    () => true,
+    () => false,
+  );
+}
+
 export function createDatabase(pool: Pool): Database {
   return {
     ...runOn(pool),
     async transaction(work) {
       const client = await pool.connect();
       const effects: (() => void)[] = [];
+      let isBroken = false;
       try {
         await client.query('begin');
         const result = await work({
@@ -70,10 +79,11 @@ export function createDatabase(pool: Pool): Database {
         effects.forEach(effect => effect());
         return result;
       } catch (error) {
-        await client.query('rollback');
+        // Closing a connection rolls back too, and waits for no answer.
+        isBroken = isDatabaseOutage(error) || !(await rollsBack(client));
         throw error;
       } finally {
-        client.release();
+        client.release(isBroken);
       }
     },
   };

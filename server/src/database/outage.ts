@@ -5,7 +5,7 @@ const OUTAGE_STATES = /^(08|53|57P|55000)/;
 const NETWORK_CODES = /^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)/;
 /** pg gives its own errors no code. */
 const DRIVER_MESSAGES =
-  /^Connection terminated|not queryable$|trying to connect$/;
+  /^Connection terminated|^Query read timeout|not queryable$|trying to connect$/;
 
 export function isDatabaseOutage(error: unknown): boolean {
   if (error instanceof DatabaseError)

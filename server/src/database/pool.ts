@@ -9,12 +9,21 @@ apiTypes.setTypeParser(types.builtins.TIMESTAMPTZ, instant =>
   new Date(instant).toISOString(),
 );
 
+/**
+ * A connection can die without a word. After this long either end gives it up,
+ * or the sweep would wait on it for ever, and keep its rows locked.
+ */
+const SILENCE_MS = 30_000;
+
 export function createPool(url: string, size: number, log: Logger): Pool {
   const pool = new Pool({
     connectionString: url,
     max: size,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: SILENCE_MS,
+    query_timeout: SILENCE_MS,
+    idle_in_transaction_session_timeout: SILENCE_MS,
     types: apiTypes,
   });
   // Without these listeners, a cut connection would end the process.

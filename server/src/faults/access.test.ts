@@ -12,6 +12,7 @@ const server = useTestServer();
 
 /** Every row, of any table, that holds one of the ids. */
 async function rowsHolding(...ids) {
+  if (ids.length === 0) return [];
   const tables = await server.query(
     `select format('select t::text as row from %I t', tablename) as rows
     from pg_tables where schemaname = 'public'`,

@@ -127,6 +127,15 @@ test('message.send accepts an odd value or says what is wrong', async () => {
   assert.deepEqual([...unexplained, ...(await server.errors())], []);
 });
 
+test('a range that lies outside a file is named as the cause', async () => {
+  const { worker } = await aScene(server);
+  const { id } = await aFile(worker);
+  const { body } = await worker.get(`/files/${id}`, undefined, {
+    Range: 'bytes=999999-',
+  });
+  assert.match(body.message, /Range/);
+});
+
 test('a socket with an odd token is told to sign in', async () => {
   for (const token of badValuesFor('e30.e30.e30').flat()) {
     await assert.rejects(openSocket(server.url, token), /unauthorized/);
