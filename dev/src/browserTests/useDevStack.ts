@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { nameTestDatabase } from '../testing/testDatabaseName';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -8,7 +8,7 @@ import { startProcess } from '../testing/processes';
 
 /** What `npm run dev` starts, less Metro, on a database and ports of its own. */
 export function useDevStack() {
-  const name = `rotalight_test_${randomBytes(6).toString('hex')}`;
+  const name = nameTestDatabase();
   const env = {
     DATABASE_URL: databaseUrl(name),
     FILES_DIR: path.join(tmpdir(), name),

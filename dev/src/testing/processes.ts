@@ -2,13 +2,13 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { projectRoot } from '../environment';
 
-/** Runs a TypeScript entry point, and resolves once its output matches. */
-export async function startProcess(
-  entry: string,
+/** Starts a command, and resolves once its output matches. */
+export async function startCommand(
+  [command, ...args]: [string, ...string[]],
   env: Record<string, string>,
   ready: RegExp,
 ) {
-  const child = spawn('node', ['--import=tsx', entry], {
+  const child = spawn(command, args, {
     cwd: projectRoot,
     env: { ...process.env, ...env },
   });
@@ -24,7 +24,7 @@ export async function startProcess(
     child.stdout.on('data', collect);
     child.stderr.on('data', collect);
     child.on('close', code =>
-      reject(new Error(`${entry} stopped with code ${code}:\n${output}`)),
+      reject(new Error(`${command} stopped with code ${code}:\n${output}`)),
     );
   });
 
@@ -39,4 +39,13 @@ export async function startProcess(
       return child.exitCode;
     },
   };
+}
+
+/** The same, for a TypeScript entry point. */
+export function startProcess(
+  entry: string,
+  env: Record<string, string>,
+  ready: RegExp,
+) {
+  return startCommand(['node', '--import=tsx', entry], env, ready);
 }

@@ -1,10 +1,10 @@
-import { randomBytes } from 'node:crypto';
+import { nameTestDatabase } from './testDatabaseName';
 import { migrate } from '@rotalight/server/database/migrate';
 import { createDatabase, databaseUrl } from '../databases';
 
 /** A migrated database: cloned when `npm test` has made a template. */
 export async function createTestDatabase(): Promise<string> {
-  const name = `rotalight_test_${randomBytes(6).toString('hex')}`;
+  const name = nameTestDatabase();
   const template = process.env.TEST_TEMPLATE_DATABASE;
   await createDatabase(name, template);
   if (!template) await migrate(databaseUrl(name));

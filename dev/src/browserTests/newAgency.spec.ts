@@ -1,0 +1,109 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from '@playwright/test';
+import request from 'supertest';
+import { aWrite } from '../testing/builders';
+import { createClient, recordFrom } from '../testing/client';
+import { useDeployment } from './useDeployment';
+
+const COORDINATOR = 'office@example.com';
+const WORKER = 'ana@example.com';
+const deployment = useDeployment(COORDINATOR);
+
+const press = (page, name) =>
+  page.getByRole('button', { name, exact: true }).last().click();
+const open = (page, name) => page.getByRole('link', { name }).click();
+
+async function submitDialog(page, fields, button) {
+  const dialog = page.getByRole('dialog');
+  for (const [label, value] of Object.entries(fields))
+    await dialog.getByLabel(new RegExp(`^${label}`)).fill(value);
+  await press(dialog, button);
+  await expect(dialog).toBeHidden();
+}
+
+async function signInToOffice(page) {
+  await page.goto(deployment.url);
+  await page.getByLabel('E-mail address').fill(COORDINATOR);
+  await press(page, 'E-mail me a code');
+  await page
+    .getByLabel('Code')
+    .fill(await deployment.codeMailedTo(COORDINATOR));
+  await press(page, 'Sign in');
+}
+
+async function sendTimesheetAsWorker() {
+  await request(deployment.url).post('/auth/code').send({ email: WORKER });
+  const code = await deployment.codeMailedTo(WORKER);
+  const { body: signIn } = await request(deployment.url)
+    .post('/auth/verify')
+    .send({ email: WORKER, code });
+  const worker = createClient(deployment.url, signIn);
+
+  const [{ id, startAt, endAt }] = (await worker.get('/shifts')).body.items;
+  await recordFrom(
+    worker.post(
+      '/timesheets',
+      aWrite({
+        at: endAt,
+        shiftId: id,
+        startAt,
+        endAt,
+        breakMin: 30,
+        signedName: 'Ana Silva',
+      }),
+    ),
+  );
+}
+
+test('a new agency gets from its first site to a payroll export in the office alone', async ({
+  page,
+}) => {
+  await signInToOffice(page);
+
+  await open(page, 'Sites');
+  await press(page, 'Add a site');
+  await submitDialog(
+    page,
+    {
+      Name: 'Harbour House',
+      Address: '12 Quay Street',
+      Latitude: '51.5000',
+      Longitude: '-0.120',
+    },
+    'Save',
+  );
+
+  await open(page, 'Staff');
+  await press(page, 'Invite a worker');
+  await submitDialog(
+    page,
+    { 'First name': 'Ana', 'Last name': 'Silva', 'E-mail': WORKER },
+    'Send the invitation',
+  );
+
+  await open(page, 'Shifts');
+  await press(page, 'Add shifts');
+  await page.getByRole('dialog').getByLabel(/^Site/).click();
+  await page.getByRole('option', { name: 'Harbour House' }).click();
+  await submitDialog(
+    page,
+    { Role: 'Receptionist', Date: '2024-06-03', Rate: '12.50' },
+    'Add',
+  );
+  await press(page, /^Assign/);
+  await submitDialog(page, {}, 'Assign Ana Silva');
+
+  await sendTimesheetAsWorker();
+  await open(page, 'Approvals');
+  await page.getByRole('tab', { name: 'Timesheets' }).click();
+  await press(page, /^Approve Ana Silva/);
+  await page.getByText('No timesheets are waiting.').waitFor();
+
+  await open(page, 'Pay');
+  await press(page, 'Export timesheets');
+  const download = page.waitForEvent('download');
+  await submitDialog(page, {}, 'Export');
+
+  const csv = await readFile(await (await download).path(), 'utf8');
+  expect(csv).toMatch(/ana@example\.com.*7\.50.*93\.75/);
+});
