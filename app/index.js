@@ -6,12 +6,12 @@ import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/App';
 import { readBuildSettings } from './src/config/buildSettings';
-import { handleNotificationEvent } from './src/device/adapters/notifications';
+import { handleBackgroundEvent } from './src/device/adapters/notifications';
 import { createRealDevice } from './src/device/realDevice';
 
 const settings = readBuildSettings();
 const device = createRealDevice(settings);
 const Root = () => createElement(App, { device, apiUrl: settings.apiUrl });
 
-notifee.onBackgroundEvent(async event => handleNotificationEvent(event));
+notifee.onBackgroundEvent(handleBackgroundEvent);
 AppRegistry.registerComponent(name, () => Root);

@@ -32,7 +32,7 @@ function launchOn(os, phone = {}) {
     getChannels: async () => phone.channels ?? [],
     getInitialNotification: async () => phone.launch ?? null,
     getNotificationSettings: async () => settings,
-    requestPermission: async () => settings,
+    requestPermission: jest.fn().mockResolvedValue(settings),
   };
   const lockScreen = {
     canShowFullScreenAlerts: async () => !phone.deniesFullScreen,
@@ -46,7 +46,7 @@ function launchOn(os, phone = {}) {
   return {
     ...jest.requireActual('@notifee/react-native'),
     notifications: adapter.createNotifications({ report: jest.fn() }),
-    handleEvent: adapter.handleNotificationEvent,
+    handleEvent: adapter.handleBackgroundEvent,
     native,
     lockScreen,
   };
@@ -129,6 +129,17 @@ describe('permissions', () => {
     expect((await notifications.getPermissions())[permission]).toBe(false);
   });
 
+  test.each([
+    ['is asked for while it is missing', true, 1],
+    ['is not asked for once it is given', false, 0],
+  ])('the permission to notify %s', async (_idea, isDenied, requests) => {
+    const { notifications, native } = launchOn('android', { isDenied });
+
+    await notifications.requestPermission();
+
+    expect(native.requestPermission).toHaveBeenCalledTimes(requests);
+  });
+
   test('silencing an ordinary channel denies nothing', async () => {
     const channels = [{ id: 'news', blocked: true }];
     const { notifications } = launchOn('android', { channels });
@@ -159,14 +170,47 @@ describe('opening', () => {
     ['PRESS', 1],
     ['DISMISSED', 0],
     ['DELIVERED', 0],
-  ])('a %s event counts as %i openings', (type, openings) => {
+  ])('a %s event counts as %i openings', async (type, openings) => {
     const { notifications, handleEvent, EventType } = launchOn('ios');
     const listener = jest.fn();
     notifications.onOpen(listener);
 
-    handleEvent({ type: EventType[type], detail: { notification: news } });
+    await handleEvent({
+      type: EventType[type],
+      detail: { notification: news },
+    });
 
     expect(listener).toHaveBeenCalledTimes(openings);
+  });
+});
+
+describe('a delivery in the background', () => {
+  async function isAwakeAfter(ms, notification) {
+    const { notifications, native, handleEvent, EventType } =
+      launchOn('android');
+    await notifications.show(notification);
+    const [delivered] = native.displayNotification.mock.calls[0];
+    const event = {
+      type: EventType.DELIVERED,
+      detail: { notification: delivered },
+    };
+
+    let isAwake = true;
+    void handleEvent(event).then(() => (isAwake = false));
+    await jest.advanceTimersByTimeAsync(ms);
+    return isAwake;
+  }
+
+  test('an urgent alert keeps the app awake while it starts', async () => {
+    expect(await isAwakeAfter(20_000, welfareCheck)).toBe(true);
+  });
+
+  test("it lets go within notifee's minute", async () => {
+    expect(await isAwakeAfter(59_000, welfareCheck)).toBe(false);
+  });
+
+  test('an ordinary notification lets go at once', async () => {
+    expect(await isAwakeAfter(0, news)).toBe(false);
   });
 });
 

@@ -25,6 +25,8 @@ import type {
 const URGENT_PREFIX = 'urgent-';
 // notifee throws for a trigger that has passed by the time it reads it.
 const SHORTEST_WAIT_MS = 1000;
+// Enough for a slow phone to start the app. notifee allows a minute.
+const STAY_AWAKE_MS = 30_000;
 const OPEN_APP = { id: 'default' };
 
 const ORDINARY: Notification = { ios: { sound: 'default' } };
@@ -50,9 +52,25 @@ function announceOpened({ data = {} }: Notification) {
   opened.announce(Object.fromEntries(strings));
 }
 
-export function handleNotificationEvent({ type, detail }: Event) {
+function handleEvent({ type, detail }: Event) {
   if (type === EventType.PRESS && detail.notification) {
     announceOpened(detail.notification);
+  }
+}
+
+/**
+ * Behind Android's lock screen, timers run only until this resolves. The app
+ * needs them to see that a check is due, and so to show it over the lock.
+ */
+export async function handleBackgroundEvent(event: Event) {
+  handleEvent(event);
+
+  const channelId = event.detail.notification?.android?.channelId;
+  if (
+    event.type === EventType.DELIVERED &&
+    channelId?.startsWith(URGENT_PREFIX)
+  ) {
+    await new Promise<void>(resolve => setTimeout(resolve, STAY_AWAKE_MS));
   }
 }
 
@@ -61,6 +79,12 @@ const isAuthorised = (settings: NotificationSettings) =>
 
 const allowsExactAlarms = (settings: NotificationSettings) =>
   settings.android.alarm !== AndroidNotificationSetting.DISABLED;
+
+async function requestPermission() {
+  // Android pauses the app to ask, even for a permission that it already has.
+  if (isAuthorised(await notifee.getNotificationSettings())) return true;
+  return isAuthorised(await notifee.requestPermission());
+}
 
 async function getPermissions(): Promise<NotificationPermissions> {
   const settings = await notifee.getNotificationSettings();
@@ -150,13 +174,12 @@ async function announceLaunch() {
 }
 
 export function createNotifications({ report }: CrashReporter): Notifications {
-  notifee.onForegroundEvent(handleNotificationEvent);
+  notifee.onForegroundEvent(handleEvent);
   // iOS sends the press that launched the app as an ordinary event.
   if (Platform.OS === 'android') announceLaunch().catch(report);
 
   return {
-    requestPermission: async () =>
-      isAuthorised(await notifee.requestPermission()),
+    requestPermission,
     getPermissions,
     openSetting,
     show,
