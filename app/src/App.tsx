@@ -1,7 +1,10 @@
 import { useEffect, useState } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
+import { Dimensions, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { CrashBoundary } from './components/shell/CrashBoundary';
 import { LabelsProvider } from './components/shell/LabelsProvider';
@@ -15,6 +18,13 @@ import { colors } from './styles/tokens';
 
 type Props = { device: Device; apiUrl: string; channels?: Partial<Channels> };
 
+// With no metrics the provider renders nothing until its first layout. None
+// comes behind Android's lock screen, where a welfare check has to show.
+const initialMetrics = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, ...Dimensions.get('window') },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 export function App({ device, apiUrl, channels }: Props) {
   const [services] = useState(() => createServices(device, apiUrl, channels));
   useEffect(() => {
@@ -25,7 +35,7 @@ export function App({ device, apiUrl, channels }: Props) {
   return (
     <GestureHandlerRootView style={styles.app}>
       <StatusBar barStyle="dark-content" />
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialMetrics}>
         <ServicesContext value={services}>
           <StoreProvider store={services.store}>
             <LabelsProvider>
