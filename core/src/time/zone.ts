@@ -51,6 +51,8 @@ export function instantAt(clock: WallClock, timeZone: string): Date {
   const shownMs = readAsUtc(clock);
   const before = offsetMs(new Date(shownMs - DAY_MS), timeZone);
   const after = offsetMs(new Date(shownMs + DAY_MS), timeZone);
+  if (before === after) return new Date(shownMs - before);
+
   const offset = [before, after].find(
     guess => offsetMs(new Date(shownMs - guess), timeZone) === guess,
   );

@@ -7,12 +7,14 @@ import { repeat } from './repeat';
 
 const QUEUE = 'mail';
 
+/** A mail goes ahead of all that are waiting with a lower one. */
+export const mailPriority = { routine: 0, alert: 1, help: 2 };
+
+export type QueuedMail = Mail & { priority?: number };
+
 export type MailQueue = {
-  /**
-   * Inside a transaction, the mails go only if it commits. Urgent ones go ahead
-   * of all that are waiting.
-   */
-  add(db: Db, mails: Mail[], options?: { isUrgent: boolean }): Promise<void>;
+  /** Inside a transaction, the mails go only if it commits. */
+  add(db: Db, mails: QueuedMail[]): Promise<void>;
   stop(): Promise<void>;
 };
 
@@ -65,15 +67,17 @@ export async function startMailQueue(
   );
 
   return {
-    add: (db, mails, options) =>
-      boss.insert(
-        mails.map(mail => ({
+    async add(db, mails) {
+      if (mails.length === 0) return;
+      const jobs = mails.map(
+        ({ priority = mailPriority.routine, ...data }) => ({
           name: QUEUE,
-          data: mail,
-          priority: options?.isUrgent ? 1 : 0,
-        })),
-        { db: through(db.connection) },
-      ),
+          data,
+          priority,
+        }),
+      );
+      await boss.insert(jobs, { db: through(db.connection) });
+    },
     async stop() {
       await sending.stop();
       await boss.stop();

@@ -11,10 +11,18 @@ type UncheckedEvents = Record<
   (...given: unknown[]) => void
 >;
 
+/** The events whose payload names the one user that it is for. */
+type PersonalEvent = 'notification.new' | 'welfare.due';
+
+type EmitToEach = <Event extends PersonalEvent>(
+  event: Event,
+  payloads: Parameters<ServerEvents[Event]>[0][],
+) => void;
+
 export type SocketServer = Server<
   UncheckedEvents,
   ServerEvents,
-  object,
+  { emitToEach: EmitToEach },
   { caller: Caller }
 >;
 
@@ -46,7 +54,24 @@ export type Live = ReturnType<typeof createLive>;
 
 /** The audiences that an event can have, across every server. */
 export function createLive(io: SocketServer) {
+  const emitToEachHere: EmitToEach = (event, payloads) => {
+    for (const payload of payloads) {
+      const room = `user:${payload.userId}`;
+      if (io.sockets.adapter.rooms.has(room))
+        (io as Server).local.to(room).emit(event, payload);
+    }
+  };
+  io.on('emitToEach', emitToEachHere);
+
+  /** An ordinary emit costs a statement, whereas this costs one for them all. */
+  const emitToEach: EmitToEach = (event, payloads) => {
+    if (payloads.length === 0) return;
+    emitToEachHere(event, payloads);
+    io.serverSideEmit('emitToEach', event, payloads);
+  };
+
   return {
+    emitToEach,
     user: (userId: string) => io.to(`user:${userId}`),
     session: (sessionId: string) => io.to(`session:${sessionId}`),
     staff: (agencyId: string) => io.to(`staff:${agencyId}`),

@@ -2,12 +2,16 @@ import { createFormat } from '@rotalight/core/format/createFormat';
 import type { Alert } from '@rotalight/core/safety/alerts';
 import { describeAlert } from '@rotalight/core/safety/describeAlert';
 import { safetyTimings } from '@rotalight/core/safety/timings';
-import type { Mail } from '../../config/mailer';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
+import { mailPriority, type QueuedMail } from '../../jobs/mailQueue';
 import { selectOffices, takeAlertsToMail, type Office } from './queries';
 
-function writeMails(alert: Alert, office: Office, publicUrl: string): Mail[] {
+function writeMails(
+  alert: Alert,
+  office: Office,
+  publicUrl: string,
+): QueuedMail[] {
   const format = createFormat(office, office.timeZone);
   const { headline, facts } = describeAlert(alert, format);
   const text = [
@@ -19,6 +23,7 @@ function writeMails(alert: Alert, office: Office, publicUrl: string): Mail[] {
     to,
     subject: `Safety alert: ${headline}`,
     text,
+    priority: alert.kind === 'help' ? mailPriority.help : mailPriority.alert,
   }));
 }
 
@@ -39,5 +44,5 @@ export async function mailAlerts(
       .filter(alert => alert.agencyId === office.agencyId)
       .flatMap(alert => writeMails(alert, office, settings.PUBLIC_URL)),
   );
-  await mailQueue.add(tx, mails, { isUrgent: true });
+  await mailQueue.add(tx, mails);
 }

@@ -1,10 +1,14 @@
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { limits } from '@rotalight/core/api/limits';
-import { CsvError, parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse';
+import { inSlices } from '../../inSlices';
 import { brokenRule } from '../refusals';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 /** How far down the header may lie, under a title and notes. */
 const HEADER_DEPTH = 20;
+const CHUNK_BYTES = 16_384;
 
 /** `number` is the row's number in a spreadsheet. */
 type Row = { number: number; cells: string[] };
@@ -13,29 +17,40 @@ export function badFile(message: string) {
   return brokenRule('bad_file', message);
 }
 
-function parseRows(
-  csv: string,
+function* chunksOf(bytes: Buffer) {
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    yield bytes.subarray(start, start + CHUNK_BYTES);
+  }
+}
+
+async function parseRows(
+  csv: Buffer,
   delimiter: string,
   most: number,
   isProbe = false,
-): Row[] {
+): Promise<Row[]> {
   const rows: Row[] = [];
+  const parser = parse({
+    delimiter,
+    to: most,
+    bom: true,
+    ltrim: !isProbe && delimiter !== '\t',
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    skip_records_with_error: isProbe,
+    on_record(record: string[], { records }) {
+      const cells = record.map(cell => cell.trim());
+      if (cells.some(Boolean)) rows.push({ number: records, cells });
+      return null;
+    },
+  });
   try {
-    parse(csv, {
-      delimiter,
-      to: most,
-      bom: true,
-      ltrim: !isProbe && delimiter !== '\t',
-      record_delimiter: ['\r\n', '\n', '\r'],
-      relax_column_count: true,
-      relax_quotes: true,
-      skip_records_with_error: isProbe,
-      on_record(record: string[], { records }) {
-        const cells = record.map(cell => cell.trim());
-        if (cells.some(Boolean)) rows.push({ number: records, cells });
-        return null;
-      },
-    });
+    await finished(
+      Readable.from(inSlices(chunksOf(csv)))
+        .pipe(parser)
+        .resume(),
+    );
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw badFile(
@@ -46,7 +61,7 @@ function parseRows(
 }
 
 /** Finds the separator and the row under which the most known titles appear. */
-export function findTable(
+export async function findTable(
   csv: string,
   isKnownTitle: (title: string) => boolean,
 ) {
@@ -54,18 +69,24 @@ export function findTable(
     throw badFile('This is not UTF-8 text. Save the file as "CSV UTF-8".');
   }
 
-  const [best] = SEPARATORS.flatMap(separator =>
-    parseRows(csv, separator, HEADER_DEPTH, true).map(header => ({
+  const bytes = Buffer.from(csv);
+  const headers = [];
+  for (const separator of SEPARATORS) {
+    for (const header of await parseRows(
+      bytes,
       separator,
-      header,
-      known: header.cells.filter(isKnownTitle).length,
-    })),
-  ).sort((one, other) => other.known - one.known);
+      HEADER_DEPTH,
+      true,
+    )) {
+      const known = header.cells.filter(isKnownTitle).length;
+      headers.push({ separator, header, known });
+    }
+  }
+  const [best] = headers.sort((one, other) => other.known - one.known);
   if (!best) throw badFile('The file is empty.');
 
-  const rows = parseRows(csv, best.separator, -1).filter(
-    row => row.number > best.header.number,
-  );
+  const allRows = await parseRows(bytes, best.separator, -1);
+  const rows = allRows.filter(row => row.number > best.header.number);
   if (rows.length > limits.importRows)
     throw badFile('An import holds 20,000 rows at most.');
   return { titles: best.header.cells, rows };

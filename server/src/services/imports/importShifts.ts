@@ -8,7 +8,7 @@ import { invalidFields, parseInput } from '../refusals';
 import { createShifts, OverlappingShifts } from '../shifts/createShifts';
 import { selectSites } from '../sites/queries';
 import { selectUsersByEmail } from '../staff/queries';
-import { readCsv } from './readCsv';
+import { openCsv } from './openCsv';
 import { shiftLayout } from './shiftLayout';
 
 function siteFinder(sites: Site[]) {
@@ -36,41 +36,41 @@ function siteFinder(sites: Site[]) {
 export async function importShifts(context: CallerContext, csv: string) {
   const { db, caller } = context;
   const agency = await selectAgency(db, caller.agencyId);
-  const findSite = siteFinder(await selectSites(db, agency.id));
-  const users = await selectUsersByEmail(db, agency.id);
-
-  const rowNumbers: number[] = [];
-  const { records, ignoredColumns } = readCsv(
+  const { typedIn, read, ignoredColumns } = await openCsv(
     csv,
     shiftLayout(agency),
-    (row, rowNumber) => {
-      rowNumbers.push(rowNumber);
-      const site = findSite(row.site);
-      const worker = row.workerEmail ? users.get(row.workerEmail) : undefined;
-      if (
-        row.workerEmail &&
-        (worker?.role !== 'staff' || worker.status !== 'active')
-      ) {
-        throw invalidFields({
-          workerEmail: 'No active worker has this address.',
-        });
-      }
-      const endDate = row.endAt > row.startAt ? row.date : addDays(row.date, 1);
-      return parseInput(newShiftSchema, {
-        ...row,
-        siteId: site.id,
-        assigneeId: worker?.id,
-        startAt: instantAt(
-          { date: row.date, time: row.startAt },
-          site.timeZone,
-        ).toISOString(),
-        endAt: instantAt(
-          { date: endDate, time: row.endAt },
-          site.timeZone,
-        ).toISOString(),
-      });
-    },
   );
+  const findSite = siteFinder(await selectSites(db, agency.id));
+  const users = await selectUsersByEmail(db, agency.id, typedIn('workerEmail'));
+
+  const rowNumbers: number[] = [];
+  const records = await read((row, rowNumber) => {
+    rowNumbers.push(rowNumber);
+    const site = findSite(row.site);
+    const worker = row.workerEmail ? users.get(row.workerEmail) : undefined;
+    if (
+      row.workerEmail &&
+      (worker?.role !== 'staff' || worker.status !== 'active')
+    ) {
+      throw invalidFields({
+        workerEmail: 'No active worker has this address.',
+      });
+    }
+    const endDate = row.endAt > row.startAt ? row.date : addDays(row.date, 1);
+    return parseInput(newShiftSchema, {
+      ...row,
+      siteId: site.id,
+      assigneeId: worker?.id,
+      startAt: instantAt(
+        { date: row.date, time: row.startAt },
+        site.timeZone,
+      ).toISOString(),
+      endAt: instantAt(
+        { date: endDate, time: row.endAt },
+        site.timeZone,
+      ).toISOString(),
+    });
+  });
 
   await createShifts(context, records).catch((error: unknown) => {
     if (!(error instanceof OverlappingShifts)) throw error;

@@ -4,7 +4,7 @@ import { invalidFields } from '../refusals';
 import { invite } from '../staff/invite';
 import { selectUsersByEmail } from '../staff/queries';
 import { wordCell } from './cells';
-import { readCsv } from './readCsv';
+import { openCsv } from './openCsv';
 
 const layout = {
   cells: invitationSchema.extend({
@@ -30,10 +30,15 @@ const layout = {
 };
 
 export async function importStaff(context: CallerContext, csv: string) {
-  const invited = await selectUsersByEmail(context.db, context.caller.agencyId);
+  const { typedIn, read, ignoredColumns } = await openCsv(csv, layout);
+  const invited = await selectUsersByEmail(
+    context.db,
+    context.caller.agencyId,
+    typedIn('email'),
+  );
   const rowOfAddress = new Map<string, number>();
 
-  const { records, ignoredColumns } = readCsv(csv, layout, (person, row) => {
+  const records = await read((person, row) => {
     const earlierRow = rowOfAddress.get(person.email);
     if (earlierRow)
       throw invalidFields({ email: `Row ${earlierRow} has this address too.` });

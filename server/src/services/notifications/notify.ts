@@ -3,6 +3,7 @@ import { resolveLabels } from '@rotalight/core/labels/resolve';
 import type { Notification } from '@rotalight/core/notifications/schemas';
 import type { CallerContext } from '../../context';
 import type { Transaction } from '../../database/database';
+import { mapInSlices } from '../../inSlices';
 import { selectAgency } from '../agency/queries';
 import { insertNotifications } from './queries';
 
@@ -26,7 +27,7 @@ export async function notify(
 
   const sent = await insertNotifications(
     tx,
-    notices.map(({ summarise, reason, ...notice }) => ({
+    await mapInSlices(notices, ({ summarise, reason, ...notice }) => ({
       ...notice,
       summary: summarise(format),
       reason: reason || null,
@@ -49,9 +50,10 @@ export async function notify(
     }));
   await mailQueue.add(tx, mails);
 
-  tx.afterCommit(() => {
-    for (const { notification } of sent) {
-      live.user(notification.userId).emit('notification.new', notification);
-    }
-  });
+  tx.afterCommit(() =>
+    live.emitToEach(
+      'notification.new',
+      sent.map(({ notification }) => notification),
+    ),
+  );
 }

@@ -7,6 +7,7 @@ import type { Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
 import { selectNewestFirst } from '../../database/positions';
 import { andContains } from '../../database/search';
+import { searchedText } from '../staff/columns';
 import { payRecordColumns } from './columns';
 
 type Positioned = PayRecord & { position: string };
@@ -28,7 +29,7 @@ function named(agencyId: string, search: string) {
   return sql`
     select id from users
     where agency_id = ${agencyId}
-      ${andContains(sql`first_name || ' ' || last_name`, search)}`;
+      ${andContains(searchedText, search)}`;
 }
 
 export function selectAgencyPay(db: Db, agencyId: string, query: PayQuery) {

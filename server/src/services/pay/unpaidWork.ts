@@ -14,6 +14,11 @@ export type Work = Pick<
   timeZone: string;
 };
 
+export function isUnpaid(agencyId: string) {
+  return sql`timesheets.agency_id = ${agencyId} and timesheets.status = 'approved'
+    and timesheets.export_id is null and timesheets.invoice_id is null`;
+}
+
 /**
  * Selects the agency's `Work` that is neither exported nor invoiced. Both draw
  * on this one pool, by the worker's employment type at that moment, so a change
@@ -30,8 +35,7 @@ export function unpaidWork(agencyId: string) {
     from timesheets
       join shifts on shifts.id = timesheets.shift_id
       join sites on sites.id = shifts.site_id
-    where timesheets.agency_id = ${agencyId} and timesheets.status = 'approved'
-      and timesheets.export_id is null and timesheets.invoice_id is null`;
+    where ${isUnpaid(agencyId)}`;
 }
 
 /** Makes an agency's exports and invoices take turns, until the commit. */

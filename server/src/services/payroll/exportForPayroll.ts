@@ -2,6 +2,7 @@ import type { Agency } from '@rotalight/core/agency/schemas';
 import type { NewExport } from '@rotalight/core/pay/exports';
 import type { CallerContext } from '../../context';
 import type { Db } from '../../database/database';
+import { mapInSlices } from '../../inSlices';
 import { selectAgency } from '../agency/queries';
 import { lockUnpaidWork } from '../pay/unpaidWork';
 import { conflict } from '../refusals';
@@ -23,10 +24,12 @@ const markExported = {
 async function gatherRows(db: Db, agency: Agency, { kind, upTo }: NewExport) {
   if (kind === 'expenses') {
     const claims = await selectExpensesToExport(db, agency.id, upTo);
-    return claims.map(expenseRow);
+    return mapInSlices(claims, expenseRow);
   }
   const timesheets = await selectTimesheetsToExport(db, agency.id, upTo);
-  return timesheets.map(timesheet => timesheetRow(timesheet, agency.currency));
+  return mapInSlices(timesheets, timesheet =>
+    timesheetRow(timesheet, agency.currency),
+  );
 }
 
 export function exportForPayroll(
@@ -42,7 +45,11 @@ export function exportForPayroll(
       throw conflict('nothing_to_export', message);
     }
 
-    const content = { ...request, rowCount: rows.length, csv: toCsv(rows) };
+    const content = {
+      ...request,
+      rowCount: rows.length,
+      csv: await toCsv(rows),
+    };
     const batch = await insertExport(tx, caller, content, clock.now());
     const ids = rows.map(row => row.id);
     await markExported[request.kind](tx, ids, batch.id);

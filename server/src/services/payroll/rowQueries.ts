@@ -1,9 +1,10 @@
 import type { Expense } from '@rotalight/core/expenses/schemas';
 import { MOST_EXPORT_ROWS, type Unexported } from '@rotalight/core/pay/exports';
 import type { User } from '@rotalight/core/staff/user';
+import { addDays } from '@rotalight/core/time/dates';
 import sql from 'sql-template-tag';
 import type { Db } from '../../database/database';
-import { unpaidWork, type Work } from '../pay/unpaidWork';
+import { isUnpaid, unpaidWork, type Work } from '../pay/unpaidWork';
 
 export type Payee = Pick<
   User,
@@ -22,24 +23,20 @@ const claimColumns = sql`
   expense_claims.id, user_id as "userId", date, category, description, amount,
   currency`;
 
-function unexportedTimesheets(agencyId: string) {
-  return sql`
-    (${unpaidWork(agencyId)}) work join users on users.id = work."userId"
-    where users.employment_type = 'employee'`;
-}
+const isEmployee = sql`users.employment_type = 'employee'`;
 
-function unexportedExpenses(agencyId: string) {
-  return sql`
-    expense_claims join users on users.id = expense_claims.user_id
-    where expense_claims.agency_id = ${agencyId}
-      and expense_claims.status = 'approved' and export_id is null`;
+function isUnexportedClaim(agencyId: string) {
+  return sql`expense_claims.agency_id = ${agencyId}
+    and expense_claims.status = 'approved' and export_id is null`;
 }
 
 export function countUnexported(db: Db, agencyId: string) {
   return db.one<Unexported>(sql`
     select
-      (select count(*)::integer from ${unexportedTimesheets(agencyId)}) as timesheets,
-      (select count(*)::integer from ${unexportedExpenses(agencyId)}) as expenses`);
+      (select count(*)::integer from timesheets join users on users.id = user_id
+        where ${isUnpaid(agencyId)} and ${isEmployee}) as timesheets,
+      (select count(*)::integer from expense_claims
+        where ${isUnexportedClaim(agencyId)}) as expenses`);
 }
 
 export function selectTimesheetsToExport(
@@ -47,9 +44,11 @@ export function selectTimesheetsToExport(
   agencyId: string,
   upTo: string,
 ) {
+  const overInEveryZone = new Date(addDays(upTo, 2));
   return db.many<Work & Payee>(sql`
     select work.*, ${payeeColumns}
-    from ${unexportedTimesheets(agencyId)} and date <= ${upTo}
+    from (${unpaidWork(agencyId)}) work join users on users.id = work."userId"
+    where ${isEmployee} and date <= ${upTo} and "startAt" < ${overInEveryZone}
     order by last_name, first_name, email, "startAt"
     limit ${MOST_EXPORT_ROWS}`);
 }
@@ -57,7 +56,8 @@ export function selectTimesheetsToExport(
 export function selectExpensesToExport(db: Db, agencyId: string, upTo: string) {
   return db.many<Claim & Payee>(sql`
     select ${claimColumns}, ${payeeColumns}
-    from ${unexportedExpenses(agencyId)} and date <= ${upTo}
+    from expense_claims join users on users.id = user_id
+    where ${isUnexportedClaim(agencyId)} and date <= ${upTo}
     order by last_name, first_name, email, date, submitted_at
     limit ${MOST_EXPORT_ROWS}`);
 }

@@ -1,13 +1,14 @@
 import type { Agency } from '@rotalight/core/agency/schemas';
-import { shortText } from '@rotalight/core/api/fields';
+import { email, shortText } from '@rotalight/core/api/fields';
 import { comparableName, type PayRunRow } from '@rotalight/core/pay/payRuns';
-import type { User } from '@rotalight/core/staff/user';
 import Big from 'big.js';
 import { z } from 'zod';
+import type { Db } from '../../database/database';
 import { amountCell, cell } from '../imports/cells';
 import { dateCell } from '../imports/dateCell';
-import { readCsv } from '../imports/readCsv';
+import { openCsv } from '../imports/openCsv';
 import { invalidFields } from '../refusals';
+import { selectUsersByEmail } from '../staff/queries';
 
 const aliases = {
   email: ['email address', 'worker email', 'employee email'],
@@ -21,12 +22,7 @@ const aliases = {
 
 const MINUS = /(?<=^\D*)[-−]/;
 
-function cellsFor(agency: Agency, usersByEmail: Map<string, User>) {
-  // Somebody suspended, or no longer an employee, may be owed a last payslip.
-  const workerId = cell(email => {
-    const user = usersByEmail.get(email);
-    return user?.role === 'staff' ? user.id : null;
-  }, 'is not one of your workers.');
+function cellsFor(agency: Agency) {
   const date = dateCell(agency.locale);
   const amount = amountCell(agency);
   // A tax refund can make deductions negative.
@@ -36,7 +32,7 @@ function cellsFor(agency: Agency, usersByEmail: Map<string, User>) {
   }, `should be an amount in ${agency.currency}, like 66.14 or -12.00.`);
 
   return z.object({
-    email: workerId,
+    email,
     periodStart: date,
     periodEnd: date,
     gross: amount,
@@ -75,11 +71,11 @@ function refuseRepeats(
   };
 }
 
-export function parsePayRun(
-  csv: string,
+export async function parsePayRun(
+  db: Db,
   agency: Agency,
-  usersByEmail: Map<string, User>,
-): PayRunRow[] {
+  csv: string,
+): Promise<PayRunRow[]> {
   const checks = [
     checkPeriod,
     checkNet,
@@ -89,12 +85,20 @@ export function parsePayRun(
     // Or one worker would be sent another's payslip.
     refuseRepeats('file', 'PDF', row => comparableName(row.fileName)),
   ];
-  const layout = { cells: cellsFor(agency, usersByEmail), aliases };
+  const { typedIn, read } = await openCsv(csv, {
+    cells: cellsFor(agency),
+    aliases,
+  });
+  const users = await selectUsersByEmail(db, agency.id, typedIn('email'));
 
-  return readCsv(csv, layout, (cells, rowNumber) => {
-    const { email: userId, file: fileName, ...periodAndAmounts } = cells;
-    const row = { rowNumber, userId, ...periodAndAmounts, fileName };
+  return read(({ email, file: fileName, ...periodAndAmounts }, rowNumber) => {
+    // Somebody suspended, or no longer an employee, may be owed a last payslip.
+    const worker = users.get(email);
+    if (worker?.role !== 'staff') {
+      throw invalidFields({ email: `"${email}" is not one of your workers.` });
+    }
+    const row = { rowNumber, userId: worker.id, ...periodAndAmounts, fileName };
     for (const check of checks) check(row);
     return row;
-  }).records;
+  });
 }

@@ -1,6 +1,5 @@
 import type { CallerContext } from '../../context';
 import { selectAgency } from '../agency/queries';
-import { selectUsersByEmail } from '../staff/queries';
 import { parsePayRun } from './parsePayRun';
 import { selectAlreadyAdded } from './queries';
 import { alreadyAdded, badRows } from './refusals';
@@ -10,10 +9,10 @@ export async function previewPayRun(
   { db, caller }: CallerContext,
   csv: string,
 ) {
-  const rows = parsePayRun(
-    csv,
+  const rows = await parsePayRun(
+    db,
     await selectAgency(db, caller.agencyId),
-    await selectUsersByEmail(db, caller.agencyId),
+    csv,
   );
 
   const added = await selectAlreadyAdded(db, rows);

@@ -4,3 +4,6 @@ export const userColumns = sql`
   users.id, users.agency_id as "agencyId", users.role, users.email, users.phone,
   users.first_name as "firstName", users.last_name as "lastName",
   users.employment_type as "employmentType", users.status`;
+
+/** What a search for a person looks through. An index holds this very expression. */
+export const searchedText = sql`users.first_name || ' ' || users.last_name || ' ' || users.email`;

@@ -12,7 +12,7 @@ import { explainConstraints, type Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
 import { andContains } from '../../database/search';
 import { conflict } from '../refusals';
-import { userColumns } from './columns';
+import { searchedText, userColumns } from './columns';
 
 const sortKey = z.tuple([freeText, freeText, id]);
 
@@ -43,9 +43,14 @@ export function selectUser(db: Db, agencyId: string, userId: string) {
     where id = ${userId} and agency_id = ${agencyId}`);
 }
 
-export async function selectUsersByEmail(db: Db, agencyId: string) {
+export async function selectUsersByEmail(
+  db: Db,
+  agencyId: string,
+  emails: string[],
+) {
   const users = await db.many<User>(sql`
-    select ${userColumns} from users where agency_id = ${agencyId}`);
+    select ${userColumns} from users
+    where email = any (${emails.map(email => email.toLowerCase())}) and agency_id = ${agencyId}`);
   return new Map(users.map(user => [user.email, user]));
 }
 
@@ -61,7 +66,7 @@ export async function selectUserPage(
     ) as "isCheckedIn"
     from users
     where agency_id = ${agencyId} and role = ${query.role}
-      ${andContains(sql`first_name || ' ' || last_name || ' ' || email`, query.search)}
+      ${andContains(searchedText, query.search)}
       ${after ? sql`and (last_name, first_name, id) > (${after[0]}, ${after[1]}, ${after[2]})` : empty}
     order by last_name, first_name, id
     limit ${query.limit + 1}`);

@@ -35,12 +35,9 @@ async function openChecks(
     })),
   );
 
-  // A backlog is not announced, as its events would hold up its own alerts.
+  // It is too late to ask about a check that escalates at once.
   const inTime = opened.filter(check => escalatesAt(check) > clock.now());
-  tx.afterCommit(() => {
-    for (const check of inTime)
-      live.user(check.userId).emit('welfare.due', check);
-  });
+  tx.afterCommit(() => live.emitToEach('welfare.due', inTime));
 }
 
 /** Records every check that has fallen due. */

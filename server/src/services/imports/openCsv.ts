@@ -1,5 +1,6 @@
 import { ApiError } from '@rotalight/core/api/ApiError';
 import { z } from 'zod';
+import { inSlices } from '../../inSlices';
 import { invalidFields, parseInput } from '../refusals';
 import { badFile, findTable } from './findTable';
 
@@ -49,17 +50,13 @@ function checkHeader(
   if (twice) throw badFile(`Two columns of the header both mean "${twice}".`);
 }
 
-/**
- * Reads a CSV as people really save one, all or nothing. `toRecord` may throw
- * `invalidFields`, by column; the refusal names each bad row and column.
- */
-export function readCsv<Cells extends z.ZodObject, Result>(
+/** Opens a CSV as people really save one, and checks its header. */
+export async function openCsv<Cells extends z.ZodObject>(
   csv: string,
   layout: Layout<Cells>,
-  toRecord: (cells: z.output<Cells>, rowNumber: number) => Result,
 ) {
   const columnOf = columnFinder(layout);
-  const { titles, rows } = findTable(csv.normalize(), title =>
+  const { titles, rows } = await findTable(csv.normalize(), title =>
     Boolean(columnOf(title)),
   );
   const columns = titles.map(columnOf);
@@ -67,7 +64,13 @@ export function readCsv<Cells extends z.ZodObject, Result>(
   if (rows.length === 0)
     throw badFile('The file has no rows under its header.');
 
-  function readRow(cells: string[], rowNumber: number) {
+  /** A column as it was typed, for looking up what its cells refer to. */
+  function typedIn(column: keyof Cells['shape'] & string) {
+    const index = columns.indexOf(column);
+    return [...new Set(rows.flatMap(({ cells }) => cells[index] || []))];
+  }
+
+  function readCells(cells: string[]) {
     if (cells.slice(titles.length).some(Boolean)) {
       throw invalidFields({
         cells:
@@ -77,28 +80,41 @@ export function readCsv<Cells extends z.ZodObject, Result>(
     const named = columns.flatMap((column, index) =>
       column ? [[column, cells[index] || undefined]] : [],
     );
-    return toRecord(
-      parseInput(layout.cells, Object.fromEntries(named)) as z.output<Cells>,
-      rowNumber,
-    );
+    return parseInput(
+      layout.cells,
+      Object.fromEntries(named),
+    ) as z.output<Cells>;
   }
 
-  const records: Result[] = [];
-  const problems: [string, string][] = [];
-  for (const { cells, number } of rows) {
-    try {
-      records.push(readRow(cells, number));
-    } catch (error) {
-      if (!(error instanceof ApiError && error.body.fields)) throw error;
-      for (const [name, problem] of Object.entries(error.body.fields)) {
-        const title = titles[columns.indexOf(columnOf(name) ?? name)] ?? name;
-        problems.push([`Row ${number}, ${title}`, problem]);
+  /**
+   * All or nothing. `toRecord` may throw `invalidFields`, by column; the refusal
+   * names each bad row and column.
+   */
+  async function read<Result>(
+    toRecord: (cells: z.output<Cells>, rowNumber: number) => Result,
+  ) {
+    const records: Result[] = [];
+    const problems: [string, string][] = [];
+    for await (const { cells, number } of inSlices(rows)) {
+      try {
+        records.push(toRecord(readCells(cells), number));
+      } catch (error) {
+        if (!(error instanceof ApiError && error.body.fields)) throw error;
+        for (const [name, problem] of Object.entries(error.body.fields)) {
+          const title = titles[columns.indexOf(columnOf(name) ?? name)] ?? name;
+          problems.push([`Row ${number}, ${title}`, problem]);
+        }
       }
+      if (problems.length >= MOST_PROBLEMS_NAMED) break;
     }
-    if (problems.length >= MOST_PROBLEMS_NAMED) break;
+    if (problems.length > 0) throw invalidFields(Object.fromEntries(problems));
+    return records;
   }
-  if (problems.length > 0) throw invalidFields(Object.fromEntries(problems));
 
   const ignored = titles.filter(title => title && !columnOf(title));
-  return { records, ignoredColumns: ignored.length > 0 ? ignored : undefined };
+  return {
+    typedIn,
+    read,
+    ignoredColumns: ignored.length > 0 ? ignored : undefined,
+  };
 }
