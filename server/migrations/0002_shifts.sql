@@ -12,6 +12,21 @@ create table sites (
   unique (id, agency_id)
 );
 create index on sites (agency_id, name, id);
+create index on sites using gin ((name || ' ' || address) gin_trgm_ops);
+create index on sites (agency_id, lat);
+create index on sites (agency_id, time_zone);
+
+-- Steps through the index from one zone to the next, as `distinct` would read
+-- every site.
+create function zones_of(agency uuid) returns setof text language sql stable as $$
+  with recursive zones (zone) as (
+    select min(time_zone) from sites where agency_id = agency
+    union all
+    select (select min(time_zone) from sites where agency_id = agency and time_zone > zone)
+    from zones where zone is not null
+  )
+  select zone from zones where zone is not null
+$$;
 
 create table checkpoints (
   id uuid primary key default gen_random_uuid(),
@@ -61,6 +76,7 @@ create table shifts (
     where (status not in ('open', 'cancelled'))
 );
 create index on shifts (agency_id, start_at, id);
+create index on shifts (agency_id, status, start_at, id) include (site_id, end_at);
 create index on shifts (site_id, start_at, id);
 create index on shifts (assignee_id, start_at, id);
 -- The search for open shifts: by start, or by a filter that matches few.

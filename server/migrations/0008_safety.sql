@@ -74,6 +74,9 @@ alter table shifts add is_absence_alerted boolean not null default false;
 create index on shifts (start_at)
   where lone_worker and status = 'assigned' and not is_absence_alerted
     and created_at < end_at;
+create index on shifts (agency_id, start_at) include (end_at, assignee_id)
+  where lone_worker and status not in ('cancelled', 'completed');
+create index on users (agency_id, id) where phone is null;
 
 create function expect_arrival_afresh() returns trigger language plpgsql as $$
 begin

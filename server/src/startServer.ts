@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Pool } from 'pg';
 import { buildApp } from './app';
 import type { Context } from './context';
 import { createDatabase } from './database/database';
 import { drainConnections } from './drainConnections';
+import { createHttpServer } from './httpServer';
 import { startMailQueue } from './jobs/mailQueue';
 import { startSweep } from './jobs/sweep';
 import { acceptSockets } from './sockets/acceptSockets';
@@ -30,7 +30,7 @@ export async function startServer({ pool, ...parts }: Parts) {
     live: createLive(io),
   };
 
-  const http = createServer(buildApp(context));
+  const http = createHttpServer(buildApp(context));
   io.attach(http);
   const sockets = acceptSockets(io, context);
   await once(http.listen(parts.settings.PORT), 'listening');

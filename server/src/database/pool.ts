@@ -15,6 +15,13 @@ apiTypes.setTypeParser(types.builtins.TIMESTAMPTZ, instant =>
  */
 const SILENCE_MS = 30_000;
 
+/**
+ * PostgreSQL's defaults suit long reports on spinning disks. Compiling one of our
+ * statements, or starting workers for it, takes longer than running it.
+ */
+const PLANNER_OPTIONS =
+  '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
+
 export function createPool(url: string, size: number, log: Logger): Pool {
   const pool = new Pool({
     connectionString: url,
@@ -24,6 +31,7 @@ export function createPool(url: string, size: number, log: Logger): Pool {
     keepAliveInitialDelayMillis: SILENCE_MS,
     query_timeout: SILENCE_MS,
     idle_in_transaction_session_timeout: SILENCE_MS,
+    options: PLANNER_OPTIONS,
     types: apiTypes,
   });
   // Without these listeners, a cut connection would end the process.

@@ -11,15 +11,11 @@ import { z } from 'zod';
 import type { Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
 import { contactJson } from '../alerts/columns';
+import { endsAfter } from '../shifts/conditions';
 import { siteJson } from '../sites/columns';
 import { attendanceColumns } from './columns';
 
 const sortKey = z.tuple([instant, id]);
-
-/** No shift is longer than 25 hours, which lets an index narrow the search. */
-function notEnded(now: Date) {
-  return sql`start_at > ${now}::timestamptz - interval '25 hours' and end_at > ${now}`;
-}
 
 /** Each view's rows, with the same columns and sorted by `listed_at`. */
 function viewsOf(agencyId: string, now: Date): Record<TodayView, Sql> {
@@ -28,7 +24,7 @@ function viewsOf(agencyId: string, now: Date): Record<TodayView, Sql> {
     from attendance where agency_id = ${agencyId}`;
   const shifts = sql`
     select id, start_at as listed_at, id as shift_id, site_id, assignee_id as user_id
-    from shifts where agency_id = ${agencyId} and ${notEnded(now)}`;
+    from shifts where agency_id = ${agencyId} and ${endsAfter(now)}`;
   return {
     onShift: sql`${checkIns} and check_out_at is null`,
     flagged: sql`${checkIns} and (flags <> '{}' or checked_out_by is not null)
@@ -43,9 +39,9 @@ export function selectToday(db: Db, agencyId: string, now: Date) {
   const views = viewsOf(agencyId, now);
   const count = (view: Sql) => sql`(select count(*) from (${view}) listed)`;
   return db.one<Today>(sql`
-    with lone as (
+    with lone as not materialized (
       select assignee_id from shifts
-      where agency_id = ${agencyId} and lone_worker and ${notEnded(now)}
+      where agency_id = ${agencyId} and lone_worker and ${endsAfter(now)}
         and status not in ('cancelled', 'completed')
         and start_at < ${now}::timestamptz + interval '7 days'
     )
@@ -57,7 +53,8 @@ export function selectToday(db: Db, agencyId: string, now: Date) {
       exists (select from lone) as "hasLoneShifts",
       array(
         select ${contactJson} from users
-        where phone is null and id in (select assignee_id from lone)
+        where agency_id = ${agencyId} and phone is null
+          and id in (select assignee_id from lone)
         order by last_name, first_name limit ${limits.pageRows}
       ) as "loneWorkersWithoutPhone"`);
 }

@@ -10,6 +10,7 @@ import type { Caller } from '../../context';
 import type { Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
 import { andContains } from '../../database/search';
+import { searchedText } from '../staff/columns';
 import { includes, messageColumns } from './columns';
 
 const sortKey = z.tuple([instant, id]);
@@ -48,7 +49,7 @@ export async function selectConversations(
   const waiting = unreadMessages({ isFromStaff: caller.role !== 'staff' });
   const rows = await db.many<Conversation>(sql`
     ${conversationsOf(caller)}
-    ${andContains(sql`${workerName} || ' ' || users.email`, search)}
+    ${andContains(searchedText, search)}
     ${unread ? sql`and exists (select from ${waiting})` : empty}
     ${before ? sql`and (active_at, conversations.id) < (${before[0]}, ${before[1]})` : empty}
     order by active_at desc, conversations.id desc

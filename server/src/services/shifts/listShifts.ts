@@ -1,5 +1,6 @@
 import type { Shift, ShiftQuery } from '@rotalight/core/shifts/schemas';
 import type { CallerContext } from '../../context';
+import { selectSiteIdsNear } from '../sites/queries';
 import { markUnavailable } from './availability';
 import { toShiftPage } from './conditions';
 import {
@@ -18,7 +19,18 @@ export async function listShifts(
   { db, clock, caller }: CallerContext,
   query: ShiftQuery,
 ) {
-  const shifts = await selectors[query.scope](db, caller, query, clock.now());
+  const { scope, withinKm } = query;
+  const siteIds = withinKm
+    ? await selectSiteIdsNear(db, caller.agencyId, query, withinKm)
+    : undefined;
+  if (siteIds?.length === 0) return { items: [], nextCursor: null };
+
+  const shifts = await selectors[scope](
+    db,
+    caller,
+    { ...query, siteIds },
+    clock.now(),
+  );
   const page = toShiftPage<Shift>(shifts, query);
   await markUnavailable(db, caller.userId, page.items);
   return page;

@@ -14,6 +14,8 @@ import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
 import { readCursor } from '../../database/paging';
+import { andContains } from '../../database/search';
+import { searchedText } from '../staff/columns';
 import {
   rotaColumns,
   startDateAtSite,
@@ -21,14 +23,15 @@ import {
   workerColumnsOn,
   type Row,
 } from './columns';
-import { endsAfter, inPage, startingBetween, toShiftPage } from './conditions';
+import { endsAfter, inPage, toShiftPage } from './conditions';
+import { startingBetween } from './startingBetween';
 
 const nameKey = z.tuple([freeText, freeText, id]);
 
 function rotaOf(agencyId: string, query: Partial<RotaDaysQuery>) {
   return sql`
     shifts join sites on sites.id = shifts.site_id
-    where shifts.agency_id = ${agencyId} ${startingBetween(query)}
+    where shifts.agency_id = ${agencyId} ${startingBetween(agencyId, query)}
       ${query.siteId ? sql`and shifts.site_id = ${query.siteId}` : empty}`;
 }
 
@@ -45,10 +48,15 @@ export async function selectRotaDays(
   agencyId: string,
   query: RotaDaysQuery,
 ) {
+  // Finding a date is slow, so shifts that start together are counted first.
   const items = await db.many<RotaDay>(sql`
-    select ${startDateAtSite} as date, count(*)::int as shifts,
-      count(*) filter (where shifts.status = 'open')::int as unfilled
-    from ${rotaOf(agencyId, query)} and shifts.status <> 'cancelled'
+    select date, sum(shifts)::int as shifts, sum(unfilled)::int as unfilled
+    from (
+      select ${startDateAtSite} as date, count(*) as shifts,
+        count(*) filter (where shifts.status = 'open') as unfilled
+      from ${rotaOf(agencyId, query)} and shifts.status <> 'cancelled'
+      group by shifts.start_at, sites.time_zone
+    ) starts
     group by date order by date`);
   return { items, nextCursor: null };
 }
@@ -64,7 +72,6 @@ export function selectCandidates(
 ) {
   const after = readCursor(cursor, nameKey);
   const { date } = wallClock(shift.startAt, shift.site.timeZone);
-  const name = sql`lower(users.first_name || ' ' || users.last_name)`;
   return db.many<CandidateRow>(sql`
     select ${workerColumnsOn(date)}, held.*
     from users, lateral (
@@ -80,7 +87,7 @@ export function selectCandidates(
     ) held
     where users.agency_id = ${shift.agencyId} and users.role = 'staff'
       and users.status = 'active'
-      ${search ? sql`and strpos(${name}, lower(${search})) > 0` : empty}
+      ${andContains(searchedText, search)}
       ${after ? sql`and (last_name, first_name, users.id) > (${after[0]}, ${after[1]}, ${after[2]})` : empty}
     order by last_name, first_name, users.id
     limit ${limit + 1}`);

@@ -3,15 +3,14 @@ import type {
   FilterChoices,
   Shift,
   ShiftDetail,
-  ShiftQuery,
 } from '@rotalight/core/shifts/schemas';
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { Caller } from '../../context';
 import type { Db } from '../../database/database';
 import { attendanceColumns } from '../attendance/columns';
 import { requestColumns } from '../requests/columns';
 import { shiftColumns, withPay, type Row } from './columns';
-import { endsAfter, inPage, matching, sitesNear } from './conditions';
+import { endsAfter, inPage, matching, type ShiftSearch } from './conditions';
 
 // Shifts as a worker sees them, which never says who else holds one.
 
@@ -60,7 +59,7 @@ function belongsTo(userId: string) {
 export async function selectOwnShifts(
   db: Db,
   { agencyId, userId }: Caller,
-  query: ShiftQuery,
+  query: ShiftSearch,
 ) {
   const rows = await db.many<Row<ShiftDetail>>(sql`
     ${detailFor(userId)} where ${belongsTo(userId)}
@@ -71,7 +70,7 @@ export async function selectOwnShifts(
 export async function selectDeclinedShifts(
   db: Db,
   { agencyId, userId }: Caller,
-  query: ShiftQuery,
+  query: ShiftSearch,
   now: Date,
 ) {
   const rows = await db.many<Row<ShiftDetail>>(sql`
@@ -90,19 +89,10 @@ function onOffer(agencyId: string, now: Date) {
     and ${endsAfter(now)}`;
 }
 
-/** Asked once, so that a worker far from any work doesn't cost a walk of every shift. */
-function anyOnOfferNearby(agencyId: string, query: ShiftQuery, now: Date) {
-  return sql`exists (
-    select from unnest(${sitesNear(agencyId, query)}) near (id), lateral (
-      select from shifts
-      where shifts.site_id = near.id and shifts.status = 'open' and ${endsAfter(now)}
-      order by shifts.start_at limit 1) first)`;
-}
-
 export async function selectOpenShifts(
   db: Db,
   { agencyId, userId }: Caller,
-  query: ShiftQuery,
+  query: ShiftSearch,
   now: Date,
 ) {
   const rows = await db.many<Row<Shift>>(sql`
@@ -110,7 +100,6 @@ export async function selectOpenShifts(
       ${blockedReasonFor(userId)}
     from shifts join sites on sites.id = shifts.site_id
     where ${onOffer(agencyId, now)}
-    ${query.withinKm ? sql`and ${anyOnOfferNearby(agencyId, query, now)}` : empty}
     ${matching(agencyId, query)} ${inPage(query)}`);
   return rows.map(withPay);
 }

@@ -1,5 +1,6 @@
 import { freeText, id } from '@rotalight/core/api/fields';
 import type { SearchQuery } from '@rotalight/core/api/paging';
+import type { Position } from '@rotalight/core/attendance/fence';
 import { hashCheckpointCode } from '@rotalight/core/sites/checkpointCode';
 import type { Checkpoint, NewSite, Site } from '@rotalight/core/sites/schemas';
 import sql, { empty } from 'sql-template-tag';
@@ -8,6 +9,9 @@ import type { Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
 import { andContains } from '../../database/search';
 import { siteColumns } from './columns';
+
+/** Of a great circle, on the sphere that `metresBetween` measures on. */
+const KM_A_DEGREE = (6371.0088 * Math.PI) / 180;
 
 const sortKey = z.tuple([freeText, id]);
 const checkpointColumns = sql`id, site_id as "siteId", label, code, lat, lng`;
@@ -32,6 +36,23 @@ export function selectSite(db: Db, agencyId: string, siteId: string) {
 export function selectSites(db: Db, agencyId: string) {
   return db.many<Site>(sql`
     select ${siteColumns} from sites where agency_id = ${agencyId}`);
+}
+
+export async function selectSiteIdsNear(
+  db: Db,
+  agencyId: string,
+  { lat, lng }: Partial<Position>,
+  withinKm: number,
+) {
+  const reach = withinKm / KM_A_DEGREE;
+  const { ids } = await db.one<{ ids: string[] }>(sql`
+    select coalesce(json_agg(id), '[]') as ids from sites
+    where agency_id = ${agencyId}
+      and lat between ${lat}::float - ${reach} and ${lat}::float + ${reach}
+      and acosd(least(1, greatest(-1,
+        cosd(lat - ${lat}) - cosd(lat) * cosd(${lat}) * (1 - cosd(lng - ${lng}))
+      ))) <= ${reach}`);
+  return ids;
 }
 
 export async function selectSitePage(

@@ -23,12 +23,13 @@ export const joinShiftAndSite = sql`
   join shifts on shifts.id = timesheets.shift_id
   join sites on sites.id = shifts.site_id`;
 
+// For `not exists`, PostgreSQL may read every attendance into a hash table.
 const flags = sql`
   array_remove(array[
-    case when not exists (
-      select from attendance
+    case when (
+      select id from attendance
       where shift_id = timesheets.shift_id and user_id = timesheets.user_id
-    ) then 'no_attendance' end,
+    ) is null then 'no_attendance' end,
     case when exists (
       select from timesheets earlier
       where earlier.shift_id = timesheets.shift_id and earlier.is_replaced
