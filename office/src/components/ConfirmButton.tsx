@@ -22,18 +22,17 @@ export function ConfirmButton({
   return (
     <DialogButton
       {...button}
-      dialog={close => (
+      dialog={
         <FormDialog
           title={question}
           form={form}
           submitLabel={label}
           isDestructive={button.color === 'red'}
           onSubmit={action}
-          onClose={close}
         >
           <Text>{consequence}</Text>
         </FormDialog>
-      )}
+      }
     >
       {label}
     </DialogButton>

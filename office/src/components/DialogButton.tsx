@@ -1,12 +1,13 @@
 import { Button, type ButtonProps } from '@mantine/core';
-import { useDidUpdate } from '@mantine/hooks';
-import { useRef, useState, type ReactNode } from 'react';
+import { useDidUpdate, useDisclosure } from '@mantine/hooks';
+import { useRef, type ReactNode } from 'react';
+import { CloseDialogContext } from '../hooks/useCloseDialog';
 
-type Props = ButtonProps & { dialog: (close: () => void) => ReactNode };
+type Props = ButtonProps & { dialog: ReactNode };
 
-/** Its dialog exists only while it is open, so a form always starts afresh. */
+/** Its dialog is mounted only while it is open, so a form always starts afresh. */
 export function DialogButton({ dialog, ...props }: Props) {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, { open, close }] = useDisclosure();
   const button = useRef<HTMLButtonElement>(null);
 
   useDidUpdate(() => {
@@ -15,8 +16,10 @@ export function DialogButton({ dialog, ...props }: Props) {
 
   return (
     <>
-      <Button {...props} ref={button} onClick={() => setIsOpen(true)} />
-      {isOpen && dialog(() => setIsOpen(false))}
+      <Button {...props} ref={button} aria-haspopup="dialog" onClick={open} />
+      {isOpen && (
+        <CloseDialogContext value={close}>{dialog}</CloseDialogContext>
+      )}
     </>
   );
 }

@@ -1,26 +1,22 @@
-import { Modal } from '@mantine/core';
 import { Paperclip } from 'react-feather';
+import { Dialog } from './Dialog';
 import { DialogButton } from './DialogButton';
 import { FileView } from './FileView';
 
+type Props = { fileId: string; title: string };
+
 /** Opens a stored file in a dialog. */
-export function FileButton({
-  fileId,
-  title,
-}: {
-  fileId: string;
-  title: string;
-}) {
+export function FileButton({ fileId, title }: Props) {
   return (
     <DialogButton
       size="xs"
       variant="light"
       leftSection={<Paperclip size={14} />}
-      dialog={close => (
-        <Modal opened size="xl" title={title} onClose={close}>
+      dialog={
+        <Dialog size="xl" title={title}>
           <FileView fileId={fileId} title={title} />
-        </Modal>
-      )}
+        </Dialog>
+      }
     >
       {title}
     </DialogButton>

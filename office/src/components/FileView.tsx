@@ -7,6 +7,9 @@ import { api } from '../services/api';
 import { saveFile } from '../services/saveFile';
 import { Loaded } from './Loaded';
 
+/** Options for the browser's PDF viewer. A picture ignores them. */
+const PDF_FILLS_FRAME = '#navpanes=0&view=FitH';
+
 type Props = { fileId: string; title: string; height?: number | string };
 
 function Content({
@@ -18,8 +21,9 @@ function Content({
   const showFile = useCallback(
     (element: HTMLImageElement | HTMLIFrameElement | null) => {
       if (!element) return;
-      element.src = URL.createObjectURL(file);
-      return () => URL.revokeObjectURL(element.src);
+      const url = URL.createObjectURL(file);
+      element.src = url + PDF_FILLS_FRAME;
+      return () => URL.revokeObjectURL(url);
     },
     [file],
   );

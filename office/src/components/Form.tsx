@@ -1,6 +1,6 @@
 import { Alert, Button, Group, Stack } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
-import { ApiError } from '@rotalight/core/api/ApiError';
+import { hasCode } from '@rotalight/core/api/ApiError';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../hooks/useWrite';
 import { wordError } from '../services/messages';
@@ -8,16 +8,29 @@ import { wordError } from '../services/messages';
 export type FormProps<Values> = {
   form: UseFormReturnType<Values>;
   submitLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   onSubmit: (values: Values) => Promise<unknown>;
   onCancel?: () => void;
   children: ReactNode;
 };
 
+/** A problem with one entry of a list, such as `alertEmails.2`, is the list's. */
+function refusedFields(error: unknown) {
+  const fields = (hasCode(error, 'invalid') && error.body.fields) || {};
+  return Object.fromEntries(
+    Object.entries(fields).map(([name, problem]) => [
+      name.replace(/\.\d+$/, ''),
+      problem,
+    ]),
+  );
+}
+
 /** The server checks the values. Name each field as it does, and its errors show there. */
 export function Form<Values extends object>({
   form,
   submitLabel,
+  cancelLabel = 'Cancel',
   isDestructive,
   onSubmit,
   onCancel,
@@ -26,14 +39,12 @@ export function Form<Values extends object>({
   const [failure, setFailure] = useState<string | null>(null);
 
   const { mutate, isPending } = useWrite(onSubmit, error => {
-    const refused = Object.entries(
-      (error instanceof ApiError && error.body.fields) || {},
-    );
-    const onForm = refused.filter(
-      ([name]) => form.getInputProps(name).value !== undefined,
-    );
-    form.setErrors(Object.fromEntries(refused));
-    if (refused.length === 0 || onForm.length < refused.length)
+    const refused = refusedFields(error);
+    const names = Object.keys(refused);
+    const isOnForm = (name: string) =>
+      form.getInputProps(name).value !== undefined;
+    form.setErrors(refused);
+    if (names.length === 0 || !names.every(isOnForm))
       setFailure(wordError(error));
   });
 
@@ -60,7 +71,7 @@ export function Form<Values extends object>({
         <Group justify="flex-end" gap="sm">
           {onCancel && (
             <Button variant="default" onClick={onCancel}>
-              Cancel
+              {cancelLabel}{' '}
             </Button>
           )}
           <Button

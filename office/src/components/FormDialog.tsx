@@ -1,34 +1,24 @@
-import { Modal, type ModalProps } from '@mantine/core';
+import { useCloseDialog } from '../hooks/useCloseDialog';
+import { Dialog, type DialogProps } from './Dialog';
 import { Form, type FormProps } from './Form';
 
-type Props<Values> = Omit<FormProps<Values>, 'onCancel'> & {
-  title: string;
-  size?: ModalProps['size'];
-  onClose: () => void;
-};
+type Props<Values> = DialogProps & Omit<FormProps<Values>, 'onCancel'>;
 
 /** A form in a dialog, which closes once the server has taken it. */
 export function FormDialog<Values extends object>({
   title,
   size,
-  onClose,
   onSubmit,
   ...props
 }: Props<Values>) {
+  const close = useCloseDialog();
   return (
-    <Modal
-      opened
-      title={title}
-      size={size}
-      onClose={onClose}
-      closeOnClickOutside={false}
-      closeOnEscape={!props.form.isDirty()}
-    >
+    <Dialog title={title} size={size} hasUnsavedWork={props.form.isDirty()}>
       <Form
         {...props}
-        onSubmit={values => onSubmit(values).then(onClose)}
-        onCancel={onClose}
+        onSubmit={values => onSubmit(values).then(close)}
+        onCancel={close}
       />
-    </Modal>
+    </Dialog>
   );
 }

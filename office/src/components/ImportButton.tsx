@@ -1,4 +1,3 @@
-import { Anchor, FileInput, Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import {
   importTemplates,
@@ -7,13 +6,13 @@ import {
 import { Upload } from 'react-feather';
 import { api } from '../services/api';
 import { showDone } from '../services/messages';
-import { saveFile } from '../services/saveFile';
+import { CsvInput } from './CsvInput';
 import { DialogButton } from './DialogButton';
 import { FormDialog } from './FormDialog';
 
 type Props = { kind: keyof typeof importTemplates };
 
-function ImportDialog({ kind, onClose }: Props & { onClose: () => void }) {
+function ImportDialog({ kind }: Props) {
   const form = useForm<{ file: File | null }>({
     initialValues: { file: null },
   });
@@ -36,25 +35,13 @@ function ImportDialog({ kind, onClose }: Props & { onClose: () => void }) {
       size="lg"
       form={form}
       submitLabel="Import"
-      onSubmit={submit}
-      onClose={onClose}
+      // A browser won't read a file again once it is corrected: it has to be chosen afresh.
+      onSubmit={values => submit(values).finally(form.reset)}
     >
-      <Text>
-        Fill in{' '}
-        <Anchor
-          component="button"
-          type="button"
-          underline="always"
-          onClick={() => saveFile(`${kind}.csv`, importTemplates[kind])}
-        >
-          the template
-        </Anchor>{' '}
-        and save it as CSV. If any row is wrong, nothing is imported.
-      </Text>
-      <FileInput
+      <CsvInput
         label="CSV file"
-        placeholder="Choose a file"
-        accept=".csv,.tsv,.txt"
+        templateName={`${kind}.csv`}
+        template={importTemplates[kind]}
         {...form.getInputProps('file')}
       />
     </FormDialog>
@@ -66,7 +53,7 @@ export function ImportButton({ kind }: Props) {
     <DialogButton
       variant="light"
       leftSection={<Upload size={16} />}
-      dialog={close => <ImportDialog kind={kind} onClose={close} />}
+      dialog={<ImportDialog kind={kind} />}
     >
       Import
     </DialogButton>

@@ -20,6 +20,7 @@ export function PageTabs({ tabs }: { tabs: [Tab, ...Tab[]] }) {
             key={name}
             value={name}
             h={44}
+            px="sm"
             rightSection={count ? <Badge size="md">{count}</Badge> : null}
           >
             {label}

@@ -1,7 +1,8 @@
-import { Button, Stack } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import type { List } from '../hooks/useQueries';
 import { Loaded } from './Loaded';
 import { RowsTable, type TableLayout } from './RowsTable';
+import { ShowMore } from './ShowMore';
 
 export function PagedTable<Row extends { id: string }>({
   list,
@@ -12,15 +13,7 @@ export function PagedTable<Row extends { id: string }>({
       <Loaded query={list}>
         {rows => <RowsTable rows={rows} {...layout} />}
       </Loaded>
-      {list.hasNextPage && (
-        <Button
-          variant="light"
-          loading={list.isFetchingNextPage}
-          onClick={() => void list.fetchNextPage()}
-        >
-          Show more
-        </Button>
-      )}
+      <ShowMore list={list} />
     </Stack>
   );
 }

@@ -1,10 +1,7 @@
-import { Textarea } from '@mantine/core';
-import { useForm } from '@mantine/form';
 import type { Review } from '@rotalight/core/api/review';
 import { api } from '../services/api';
 import { ActionButton } from './ActionButton';
-import { DialogButton } from './DialogButton';
-import { FormDialog } from './FormDialog';
+import { NoteButton } from './NoteButton';
 
 type Props = {
   /** Where the decision is posted. */
@@ -15,28 +12,7 @@ type Props = {
 
 /** Approve, or reject with a reason. */
 export function ReviewButtons({ path, subject }: Props) {
-  const form = useForm({ initialValues: { reason: '' } });
   const decide = (review: Review) => api.post(path, review);
-
-  const rejection = (close: () => void) => (
-    <FormDialog
-      title={`Reject ${subject}`}
-      form={form}
-      submitLabel="Reject"
-      isDestructive
-      onSubmit={({ reason }) => decide({ decision: 'rejected', reason })}
-      onClose={close}
-    >
-      <Textarea
-        label="Reason"
-        description="The worker will see this."
-        required
-        data-autofocus
-        {...form.getInputProps('reason')}
-      />
-    </FormDialog>
-  );
-
   return (
     <>
       <ActionButton
@@ -46,15 +22,16 @@ export function ReviewButtons({ path, subject }: Props) {
       >
         Approve
       </ActionButton>
-      <DialogButton
+      <NoteButton
         size="xs"
         variant="light"
         color="red"
-        aria-label={`Reject ${subject}`}
-        dialog={rejection}
-      >
-        Reject
-      </DialogButton>
+        label="Reject"
+        title={`Reject ${subject}`}
+        field="reason"
+        hint="The worker will see this."
+        action={reason => decide({ decision: 'rejected', reason })}
+      />
     </>
   );
 }

@@ -1,7 +1,7 @@
-import { Card, Group, Stack, Table, Text, VisuallyHidden } from '@mantine/core';
+import { Card, Group, Table, VisuallyHidden } from '@mantine/core';
 import { colors } from '@rotalight/core/look/colors';
 import type { ReactNode } from 'react';
-import { Inbox } from 'react-feather';
+import { Empty } from './Empty';
 
 export type TableLayout<Row> = {
   /** Each column's title, and how to draw its cell. */
@@ -21,18 +21,15 @@ export function RowsTable<Row extends { id: string }>({
   if (rows.length === 0) {
     return (
       <Card>
-        <Stack align="center" gap="xs" p="md">
-          <Inbox size={32} color={colors.primary} aria-hidden />
-          <Text c="dimmed">{empty}</Text>
-        </Stack>
+        <Empty>{empty}</Empty>
       </Card>
     );
   }
 
   return (
     <Card p={0}>
-      <Table.ScrollContainer minWidth={640} type="native" tabIndex={0}>
-        <Table verticalSpacing="sm" horizontalSpacing="md">
+      <Table.ScrollContainer minWidth={400} type="native" tabIndex={0}>
+        <Table verticalSpacing="sm" horizontalSpacing="sm">
           <Table.Thead bg={colors.surface}>
             <Table.Tr>
               {Object.keys(columns).map(title => (
@@ -56,8 +53,7 @@ export function RowsTable<Row extends { id: string }>({
                     <Group
                       gap="xs"
                       justify="flex-end"
-                      wrap="nowrap"
-                      miw="max-content"
+                      miw={{ lg: 'max-content' }}
                     >
                       {actions(row)}
                     </Group>

@@ -4,13 +4,9 @@ import { Search } from 'react-feather';
 
 const PAUSE_MS = 200;
 
-export function SearchBox({
-  label,
-  onSearch,
-}: {
-  label: string;
-  onSearch: (words: string) => void;
-}) {
+type Props = { label: string; onSearch: (words: string) => void };
+
+export function SearchBox({ label, onSearch }: Props) {
   const searchSoon = useDebouncedCallback(onSearch, PAUSE_MS);
   return (
     <TextInput
@@ -18,7 +14,8 @@ export function SearchBox({
       aria-label={label}
       placeholder={label}
       leftSection={<Search size={16} />}
-      maw={360}
+      w={360}
+      maw="100%"
       onChange={event => searchSoon(event.target.value.trim())}
     />
   );

@@ -1,21 +1,18 @@
-import { Card, Stack, Title } from '@mantine/core';
+import { Group, Stack, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 
-export function Section({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}) {
+type Props = { title: string; actions?: ReactNode; children: ReactNode };
+
+export function Section({ title, actions, children }: Props) {
   return (
-    <Card>
-      <Stack>
-        <Title order={2} size="h4">
+    <Stack gap="sm">
+      <Group justify="space-between">
+        <Title order={2} size="h5">
           {title}
         </Title>
-        {children}
-      </Stack>
-    </Card>
+        {actions}
+      </Group>
+      {children}
+    </Stack>
   );
 }

@@ -1,9 +1,11 @@
+import { limits } from '@rotalight/core/api/limits';
 import type { Page } from '@rotalight/core/api/paging';
 import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { api } from '../services/api';
 
 // A query's key starts with its path. Every write refreshes all that is on screen.
@@ -44,3 +46,13 @@ export function useList<Row>(
 }
 
 export type List<Row> = ReturnType<typeof useList<Row>>;
+
+/** Every page of a list, for where a part of it would mislead. */
+export function useWholeList<Row>(path: string): Row[] {
+  const list = useList<Row>(path, { limit: limits.pageRows });
+  const { data: rows = [], hasNextPage, fetchNextPage } = list;
+  useEffect(() => {
+    if (hasNextPage) void fetchNextPage();
+  }, [rows.length, hasNextPage, fetchNextPage]);
+  return rows;
+}

@@ -14,7 +14,13 @@ function AfterGrace() {
   if (!isOverdue) return null;
 
   return (
-    <Alert color="amber" icon={<WifiOff />} title="The live connection is down">
+    <Alert
+      color="amber"
+      radius={0}
+      py="xs"
+      icon={<WifiOff />}
+      title="The live connection is down"
+    >
       Safety alerts and messages won’t show here until it is back. It is being
       retried.
     </Alert>

@@ -1,13 +1,14 @@
 import {
   AppShell,
+  Box,
   Burger,
+  getDefaultZIndex,
   Group,
   Image,
   NavLink,
-  Stack,
   Text,
 } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { useDisclosure, useElementSize } from '@mantine/hooks';
 import { useEffect } from 'react';
 import { LogOut } from 'react-feather';
 import { Navigate, NavLink as RouterLink, Route, Routes } from 'react-router';
@@ -18,9 +19,13 @@ import { api } from '../services/api';
 import { storeSignIn } from '../services/session';
 import { stayConnected } from '../services/socket';
 import logo from '../styles/logo.svg';
+import { HEADER_HEIGHT } from '../styles/theme';
 import { ConnectionWarning } from './ConnectionWarning';
 import { PageBoundary } from './PageBoundary';
 import { sections } from './sections';
+import { SoundWarning } from './SoundWarning';
+
+const OVER_DIALOGS = getDefaultZIndex('modal') + 1;
 
 const signOut = () =>
   api.post('/auth/sign-out').finally(() => storeSignIn(null));
@@ -28,22 +33,35 @@ const signOut = () =>
 export function Shell() {
   const agency = useAgency();
   const [isMenuOpen, menu] = useDisclosure();
+  const { ref: warnings, height: warningsHeight } = useElementSize();
   useEffect(() => stayConnected(), []);
 
   return (
     <AppShell
-      header={{ height: 56 }}
+      header={{ height: warningsHeight + HEADER_HEIGHT }}
       navbar={{
         width: 208,
-        breakpoint: 'sm',
+        breakpoint: 'md',
         collapsed: { mobile: !isMenuOpen },
       }}
       padding="lg"
     >
-      <AppShell.Header>
+      <Box
+        ref={warnings}
+        pos="fixed"
+        top={0}
+        w="100%"
+        mah="40vh"
+        bg="white"
+        style={{ zIndex: OVER_DIALOGS, overflowY: 'auto' }}
+      >
+        <ConnectionWarning />
+        <AlertBanner />
+      </Box>
+      <AppShell.Header pt={warningsHeight}>
         <Group h="100%" px="md" gap="sm" wrap="nowrap">
           <Burger
-            hiddenFrom="sm"
+            hiddenFrom="md"
             size="sm"
             aria-label="Menu"
             opened={isMenuOpen}
@@ -66,7 +84,7 @@ export function Shell() {
           </ActionButton>
         </Group>
       </AppShell.Header>
-      <AppShell.Navbar p="xs">
+      <AppShell.Navbar p="xs" style={{ overflowY: 'auto' }}>
         {sections.map(({ path, label, icon: Icon, count }) => (
           <NavLink
             key={path}
@@ -80,21 +98,18 @@ export function Shell() {
           />
         ))}
       </AppShell.Navbar>
+      <SoundWarning />
       <AppShell.Main>
-        <Stack>
-          <ConnectionWarning />
-          <AlertBanner />
-          <Routes>
-            {sections.map(({ path, page }) => (
-              <Route
-                key={path}
-                path={path}
-                element={<PageBoundary key={path}>{page}</PageBoundary>}
-              />
-            ))}
-            <Route path="*" element={<Navigate to="/" replace />} />
-          </Routes>
-        </Stack>
+        <Routes>
+          {sections.map(({ path, page }) => (
+            <Route
+              key={path}
+              path={path}
+              element={<PageBoundary key={path}>{page}</PageBoundary>}
+            />
+          ))}
+          <Route path="*" element={<Navigate to="/" replace />} />
+        </Routes>
       </AppShell.Main>
     </AppShell>
   );

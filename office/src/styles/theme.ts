@@ -1,9 +1,12 @@
 import {
   createTheme,
+  rem,
   type CSSVariablesResolver,
   type MantineColorsTuple,
 } from '@mantine/core';
 import { colors, tones } from '@rotalight/core/look/colors';
+
+export const HEADER_HEIGHT = 56;
 
 /** Mantine wants ten shades: it fills with the seventh and hovers with the eighth. */
 function shades(
@@ -54,8 +57,16 @@ export const theme = createTheme({
         radius: 'lg',
         closeButtonProps: { 'aria-label': 'Close' },
       },
-      styles: { title: { fontSize: 18, fontWeight: 600 } },
+      styles: {
+        // Safety alerts add to the header's height, and a dialog starts below them.
+        inner: {
+          top: `calc(var(--app-shell-header-height) - ${rem(HEADER_HEIGHT)})`,
+        },
+        content: { maxHeight: '100%' },
+        title: { fontSize: 18, fontWeight: 600 },
+      },
     },
+    NumberInput: { defaultProps: { hideControls: true } },
   },
 });
 

@@ -4,11 +4,11 @@ import { MINUTE_MS } from '@rotalight/core/time/dates';
 import { Page } from '../../components/Page';
 import { PageTabs } from '../../components/PageTabs';
 import { useRecord } from '../../hooks/useQueries';
-import { ExpenseApprovals } from '../expenses/ExpenseApprovals';
-import { BankApprovals } from '../profile/BankApprovals';
-import { DocumentApprovals } from '../profile/DocumentApprovals';
-import { RequestApprovals } from '../shifts/RequestApprovals';
-import { TimesheetApprovals } from '../timesheets/TimesheetApprovals';
+import { BankApprovals } from './BankApprovals';
+import { DocumentApprovals } from './DocumentApprovals';
+import { ExpenseApprovals } from './ExpenseApprovals';
+import { RequestApprovals } from './RequestApprovals';
+import { TimesheetApprovals } from './TimesheetApprovals';
 
 function useCounts() {
   return useRecord<ApprovalCounts>(
@@ -33,7 +33,7 @@ export function ApprovalsPage() {
         tabs={[
           {
             name: 'requests',
-            label: 'Shift requests',
+            label: 'Requests',
             count: counts?.requests,
             content: <RequestApprovals kind="take" />,
           },

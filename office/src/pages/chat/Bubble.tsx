@@ -4,13 +4,9 @@ import { colors } from '@rotalight/core/look/colors';
 import { FileView } from '../../components/FileView';
 import { useFormat } from '../../hooks/useAgency';
 
-export function Bubble({
-  message,
-  isRead,
-}: {
-  message: Message;
-  isRead: boolean;
-}) {
+type Props = { message: Message; isRead: boolean };
+
+export function Bubble({ message, isRead }: Props) {
   const { isFromStaff, body, attachmentFileId, sentAt, isClockWrong } = message;
   const notes = [
     useFormat().time(sentAt),

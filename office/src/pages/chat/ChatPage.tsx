@@ -1,13 +1,14 @@
-import { Card, Grid, Stack, Text } from '@mantine/core';
+import { Card, Grid } from '@mantine/core';
 import { id } from '@rotalight/core/api/fields';
-import { colors } from '@rotalight/core/look/colors';
 import { MessageCircle } from 'react-feather';
 import { useSearchParams } from 'react-router';
+import { Empty } from '../../components/Empty';
 import { Page } from '../../components/Page';
 import { ConversationList } from './ConversationList';
 import { Thread } from './Thread';
 
-const PANE_HEIGHT = 'max(420px, 100dvh - 160px)';
+const PANE_HEIGHT =
+  'max(420px, 100dvh - var(--app-shell-header-offset) - 96px)';
 
 export function ChatPage() {
   const [params] = useSearchParams();
@@ -15,20 +16,19 @@ export function ChatPage() {
   return (
     <Page title="Chat">
       <Grid>
-        <Grid.Col span={{ base: 12, md: 4 }}>
-          <Card p={0} h={{ base: 320, md: PANE_HEIGHT }}>
+        <Grid.Col span={{ base: 12, sm: 4 }}>
+          <Card p={0} h={{ base: 320, sm: PANE_HEIGHT }}>
             <ConversationList openId={openId} />
           </Card>
         </Grid.Col>
-        <Grid.Col span={{ base: 12, md: 8 }}>
+        <Grid.Col span={{ base: 12, sm: 8 }}>
           <Card p={0} h={PANE_HEIGHT}>
             {openId ? (
               <Thread key={openId} conversationId={openId} />
             ) : (
-              <Stack align="center" gap="xs" m="auto">
-                <MessageCircle size={32} color={colors.primary} aria-hidden />
-                <Text c="dimmed">Choose a worker to read and reply.</Text>
-              </Stack>
+              <Empty icon={MessageCircle}>
+                Choose a worker to read and reply.
+              </Empty>
             )}
           </Card>
         </Grid.Col>

@@ -1,18 +1,11 @@
-import {
-  Badge,
-  Box,
-  Button,
-  Checkbox,
-  Divider,
-  NavLink,
-  Stack,
-  Text,
-} from '@mantine/core';
+import { Badge, Box, Checkbox, Divider, NavLink, Stack } from '@mantine/core';
 import type { Conversation } from '@rotalight/core/chat/schemas';
 import { useState } from 'react';
 import { Link } from 'react-router';
+import { Empty } from '../../components/Empty';
 import { Loaded } from '../../components/Loaded';
 import { SearchBox } from '../../components/SearchBox';
+import { ShowMore } from '../../components/ShowMore';
 import { useAgency } from '../../hooks/useAgency';
 import { useList } from '../../hooks/useQueries';
 
@@ -84,22 +77,13 @@ export function ConversationList({ openId }: { openId?: string }) {
           }
         </Loaded>
         {list.data?.length === 0 && (
-          <Text c="dimmed" ta="center" p="xl">
+          <Empty>
             {search || unread
               ? 'No conversation matches.'
               : 'Invite a worker, and their conversation appears here.'}
-          </Text>
+          </Empty>
         )}
-        {list.hasNextPage && (
-          <Button
-            variant="subtle"
-            fullWidth
-            loading={list.isFetchingNextPage}
-            onClick={() => void list.fetchNextPage()}
-          >
-            Show more
-          </Button>
-        )}
+        <ShowMore list={list} />
       </Box>
     </>
   );

@@ -1,4 +1,4 @@
-import { Button, Divider, Flex, Stack, Text } from '@mantine/core';
+import { Divider, Flex, Stack, Text } from '@mantine/core';
 import { useDocumentVisibility } from '@mantine/hooks';
 import type { Conversation, Message } from '@rotalight/core/chat/schemas';
 import {
@@ -9,6 +9,7 @@ import {
 import { colors } from '@rotalight/core/look/colors';
 import { Fragment, useEffect } from 'react';
 import { Loaded } from '../../components/Loaded';
+import { ShowMore } from '../../components/ShowMore';
 import { useAgency, useFormat } from '../../hooks/useAgency';
 import { useLiveEvent } from '../../hooks/useLive';
 import { useList } from '../../hooks/useQueries';
@@ -63,15 +64,7 @@ export function Messages({ path, conversation }: Props) {
       style={{ overflowY: 'auto' }}
     >
       <Stack gap="xs" p="md">
-        {list.hasNextPage && (
-          <Button
-            variant="subtle"
-            loading={list.isFetchingNextPage}
-            onClick={() => void list.fetchNextPage()}
-          >
-            Show earlier messages
-          </Button>
-        )}
+        <ShowMore list={list} label="Show earlier messages" />
         <Loaded query={list}>{() => messages.map(renderMessage)}</Loaded>
         {list.data?.length === 0 && (
           <Text c="dimmed" ta="center">

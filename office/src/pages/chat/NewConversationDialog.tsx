@@ -8,9 +8,9 @@ import { useNavigate } from 'react-router';
 import { FormDialog } from '../../components/FormDialog';
 import { api } from '../../services/api';
 
-type Props = { beside: Conversation; onClose: () => void };
+type Props = { beside: Conversation };
 
-export function NewConversationDialog({ beside, onClose }: Props) {
+export function NewConversationDialog({ beside }: Props) {
   const navigate = useNavigate();
   const form = useForm({ initialValues: { userId: beside.userId, title: '' } });
 
@@ -25,11 +25,11 @@ export function NewConversationDialog({ beside, onClose }: Props) {
       form={form}
       submitLabel="Start"
       onSubmit={start}
-      onClose={onClose}
     >
       <TextInput
         label="Title"
         description="The worker sees it in their list, such as Payroll."
+        required
         data-autofocus
         {...form.getInputProps('title')}
       />

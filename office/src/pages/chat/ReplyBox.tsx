@@ -30,6 +30,7 @@ export function ReplyBox({ path }: { path: string }) {
     if (!newPhoto) resetPicker.current?.();
   }
 
+  // The write stays pending while the page refreshes, and typing shouldn't wait for that.
   const [isSending, setIsSending] = useState(false);
   const { mutate } = useWrite(async () => {
     setIsSending(true);

@@ -28,9 +28,7 @@ export function Thread({ conversationId }: { conversationId: string }) {
             <DialogButton
               size="xs"
               variant="subtle"
-              dialog={close => (
-                <NewConversationDialog beside={conversation} onClose={close} />
-              )}
+              dialog={<NewConversationDialog beside={conversation} />}
             >
               New conversation
             </DialogButton>

@@ -1,44 +1,42 @@
 import { Pagination, Stack, Text, Textarea } from '@mantine/core';
 import { useForm } from '@mantine/form';
+import { configChangeSchema } from '@rotalight/core/agency/schemas';
 import {
   defaultLabels,
   isLabelKey,
   type LabelKey,
 } from '@rotalight/core/labels/defaults';
-import { labelProblem, resolveLabels } from '@rotalight/core/labels/resolve';
+import { resolveLabels } from '@rotalight/core/labels/resolve';
 import { useState } from 'react';
 import { DialogButton } from '../../components/DialogButton';
 import { FormDialog } from '../../components/FormDialog';
 import { RowsTable } from '../../components/RowsTable';
 import { SearchBox } from '../../components/SearchBox';
 import { useAgency } from '../../hooks/useAgency';
+import { useLabels } from '../../hooks/useLabels';
 import { saveConfig } from './saveConfig';
 
 const PAGE_ROWS = 50;
 const keys = Object.keys(defaultLabels).filter(isLabelKey);
 const standard = resolveLabels({});
 
-function RenameDialog({
-  labelKey,
-  onClose,
-}: {
-  labelKey: LabelKey;
-  onClose: () => void;
-}) {
+function RenameDialog({ labelKey }: { labelKey: LabelKey }) {
   const { labels } = useAgency().config;
+  const changeTo = (wording: string) => ({ labels: { [labelKey]: wording } });
   const form = useForm({
     initialValues: { wording: labels[labelKey] || defaultLabels[labelKey] },
-    validate: { wording: wording => labelProblem(labelKey, wording) },
+    validate: {
+      wording: wording =>
+        configChangeSchema.safeParse(changeTo(wording)).error?.issues[0]
+          ?.message,
+    },
   });
   return (
     <FormDialog
       title="Rename a label"
       form={form}
       submitLabel="Save"
-      onSubmit={({ wording }) =>
-        saveConfig({ labels: { [labelKey]: wording } })
-      }
-      onClose={onClose}
+      onSubmit={({ wording }) => saveConfig(changeTo(wording))}
     >
       <Textarea
         label="Wording"
@@ -52,19 +50,17 @@ function RenameDialog({
 }
 
 export function LabelsPanel() {
-  const shown = resolveLabels(useAgency().config.labels);
+  const t = useLabels();
   const [{ search, page }, setView] = useState({ search: '', page: 1 });
   const found = keys.filter(key =>
-    `${shown[key]}\n${standard[key]}`
-      .toLowerCase()
-      .includes(search.toLowerCase()),
+    `${t(key)}\n${standard[key]}`.toLowerCase().includes(search.toLowerCase()),
   );
 
   return (
     <Stack>
       <Text c="dimmed">
-        The names of things come first. Rename one, and every title, button and
-        message follows.
+        The names of things come first. Rename one and its plural, and every
+        title, button and message follows.
       </Text>
       <SearchBox
         label="Search the labels"
@@ -75,10 +71,10 @@ export function LabelsPanel() {
           .slice((page - 1) * PAGE_ROWS, page * PAGE_ROWS)
           .map(id => ({ id }))}
         columns={{
-          'On the phone': ({ id }) => shown[id],
+          'On the phone': ({ id }) => t(id),
           'Standard wording': ({ id }) => (
             <Text size="sm" c="dimmed">
-              {shown[id] === standard[id] ? 'The same' : standard[id]}
+              {t(id) === standard[id] ? 'The same' : standard[id]}
             </Text>
           ),
         }}
@@ -86,8 +82,8 @@ export function LabelsPanel() {
           <DialogButton
             size="xs"
             variant="light"
-            aria-label={`Rename ${shown[id]}`}
-            dialog={close => <RenameDialog labelKey={id} onClose={close} />}
+            aria-label={`Rename ${t(id)}`}
+            dialog={<RenameDialog labelKey={id} />}
           >
             Rename
           </DialogButton>

@@ -1,21 +1,16 @@
-import { ActionIcon, Group, SimpleGrid, Switch, Text } from '@mantine/core';
+import { Card, Group, SimpleGrid, Switch, Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { menuItems, modules } from '@rotalight/core/agency/menu';
-import { resolveLabels } from '@rotalight/core/labels/resolve';
-import { ArrowDown, ArrowUp } from 'react-feather';
 import { Form } from '../../components/Form';
+import { MoveButtons } from '../../components/MoveButtons';
 import { Section } from '../../components/Section';
 import { useAgency } from '../../hooks/useAgency';
+import { useLabels } from '../../hooks/useLabels';
 import { saveConfig } from './saveConfig';
 
-const moves = [
-  { step: -1, word: 'up', Icon: ArrowUp },
-  { step: 1, word: 'down', Icon: ArrowDown },
-];
-
 export function MenuPanel() {
-  const { labels, menu, enabledModules } = useAgency().config;
-  const names = resolveLabels(labels);
+  const { menu, enabledModules } = useAgency().config;
+  const t = useLabels();
   const form = useForm({
     initialValues: {
       menu: [...new Set([...menu, ...menuItems])],
@@ -25,43 +20,35 @@ export function MenuPanel() {
 
   return (
     <Form form={form} submitLabel="Save" onSubmit={saveConfig}>
-      <SimpleGrid cols={{ base: 1, md: 2 }}>
-        <Section title="Order of the menu">
-          {form.values.menu.map((item, from) => (
-            <Group key={item} gap="xs">
-              <Text flex={1}>{names[item]}</Text>
-              {moves.map(({ step, word, Icon }) => (
-                <ActionIcon
-                  key={word}
-                  variant="light"
-                  aria-label={`Move ${names[item]} ${word}`}
-                  disabled={!form.values.menu[from + step]}
-                  onClick={() =>
-                    form.reorderListItem('menu', { from, to: from + step })
-                  }
-                >
-                  <Icon size={16} />
-                </ActionIcon>
-              ))}
-            </Group>
-          ))}
-        </Section>
-        <Section title="Modules">
-          <Switch.Group
-            label="Shown on phones"
-            description="One that is off is only hidden: its records stay. Lone-worker safety is always on."
-            {...form.getInputProps('enabledModules')}
-          >
-            {modules.map(module => (
-              <Switch
-                key={module}
-                value={module}
-                label={names[module]}
-                mt="sm"
-              />
+      <SimpleGrid cols={{ base: 1, sm: 2 }}>
+        <Card>
+          <Section title="Order of the menu">
+            {form.values.menu.map((item, index, { length }) => (
+              <Group key={item} gap="xs">
+                <Text flex={1}>{t(item)}</Text>
+                <MoveButtons
+                  name={t(item)}
+                  index={index}
+                  count={length}
+                  onMove={move => form.reorderListItem('menu', move)}
+                />
+              </Group>
             ))}
-          </Switch.Group>
-        </Section>
+          </Section>
+        </Card>
+        <Card>
+          <Section title="Modules">
+            <Switch.Group
+              label="Shown on phones"
+              description="One that is off is only hidden: its records stay. Lone-worker safety is always on."
+              {...form.getInputProps('enabledModules')}
+            >
+              {modules.map(module => (
+                <Switch key={module} value={module} label={t(module)} mt="sm" />
+              ))}
+            </Switch.Group>
+          </Section>
+        </Card>
       </SimpleGrid>
     </Form>
   );

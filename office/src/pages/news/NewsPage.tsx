@@ -1,8 +1,9 @@
-import { Modal, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { excerptOf } from '@rotalight/core/news/excerpt';
 import type { NewsItem } from '@rotalight/core/news/schemas';
 import { Plus } from 'react-feather';
 import { ConfirmButton } from '../../components/ConfirmButton';
+import { Dialog } from '../../components/Dialog';
 import { DialogButton } from '../../components/DialogButton';
 import { Page } from '../../components/Page';
 import { PagedTable } from '../../components/PagedTable';
@@ -19,17 +20,17 @@ function Actions({ item }: { item: NewsItem }) {
       <DialogButton
         size="xs"
         variant="light"
-        dialog={close => (
-          <Modal opened title="News" onClose={close}>
+        dialog={
+          <Dialog title="News">
             <NewsPreview {...item} />
-          </Modal>
-        )}
+          </Dialog>
+        }
       >
         Read
       </DialogButton>
       <ConfirmButton
         size="xs"
-        variant="subtle"
+        variant="light"
         color="red"
         label="Withdraw"
         question={`Withdraw “${item.title}”?`}
@@ -49,7 +50,7 @@ export function NewsPage() {
       actions={
         <DialogButton
           leftSection={<Plus size={16} />}
-          dialog={close => <PublishDialog onClose={close} />}
+          dialog={<PublishDialog />}
         >
           Write news
         </DialogButton>

@@ -11,7 +11,7 @@ import { FormDialog } from '../../components/FormDialog';
 import { api } from '../../services/api';
 import { NewsPreview } from './NewsPreview';
 
-export function PublishDialog({ onClose }: { onClose: () => void }) {
+export function PublishDialog() {
   const form = useForm<NewsDraft>({ initialValues: { title: '', body: '' } });
   return (
     <FormDialog
@@ -20,17 +20,18 @@ export function PublishDialog({ onClose }: { onClose: () => void }) {
       form={form}
       submitLabel="Publish to all staff"
       onSubmit={draft => api.post('/admin/news', draft)}
-      onClose={onClose}
     >
       <SimpleGrid cols={{ base: 1, sm: 2 }}>
         <Stack>
           <TextInput
             label="Title"
+            required
             data-autofocus
             {...form.getInputProps('title')}
           />
           <Textarea
             label="Text"
+            required
             description="Write **bold**, # a heading, - a list and [a link](https://example.com). Only https, mailto and tel links open, and pictures aren’t shown."
             autosize
             minRows={10}

@@ -5,23 +5,18 @@ import {
   type NewExport,
   type PayrollExport,
 } from '@rotalight/core/pay/exports';
-import { wallClock } from '@rotalight/core/time/zone';
 import { DialogButton } from '../../components/DialogButton';
 import { FormDialog } from '../../components/FormDialog';
-import { useAgency } from '../../hooks/useAgency';
+import { useToday } from '../../hooks/useAgency';
 import { api } from '../../services/api';
 import { downloadExport } from './downloadExport';
 
 type Props = { kind: NewExport['kind']; title: string; waiting: number };
 
-function ExportDialog({
-  kind,
-  waiting,
-  onClose,
-}: Props & { onClose: () => void }) {
-  const { timeZone } = useAgency();
+function ExportDialog({ kind, waiting }: Props) {
+  const today = useToday();
   const form = useForm<NewExport>({
-    initialValues: { kind, upTo: wallClock(new Date(), timeZone).date },
+    initialValues: { kind, upTo: today },
   });
 
   async function submit(request: NewExport) {
@@ -36,7 +31,6 @@ function ExportDialog({
       form={form}
       submitLabel="Export"
       onSubmit={submit}
-      onClose={onClose}
     >
       <Text>
         Each goes into one export only. Any that you approve later will be in
@@ -70,7 +64,7 @@ export function ExportCard(props: Props) {
         </div>
         <DialogButton
           disabled={waiting === 0}
-          dialog={close => <ExportDialog {...props} onClose={close} />}
+          dialog={<ExportDialog {...props} />}
         >
           Export {kind}
         </DialogButton>

@@ -81,7 +81,7 @@ export function ExportsPanel() {
           ),
           Made: batch => (
             <TwoLines
-              main={`${format.day(batch.exportedAt, 'medium')}, ${format.time(batch.exportedAt)}`}
+              main={format.moment(batch.exportedAt)}
               detail={fullName(batch.exportedBy)}
             />
           ),

@@ -1,4 +1,4 @@
-import { Badge, Group, Stack, Title } from '@mantine/core';
+import { Badge, Stack } from '@mantine/core';
 import type { InvoiceDue } from '@rotalight/core/pay/invoices';
 import { describePeriod } from '@rotalight/core/pay/period';
 import type { PayRecord } from '@rotalight/core/pay/schemas';
@@ -8,6 +8,7 @@ import { DialogButton } from '../../components/DialogButton';
 import { FileButton } from '../../components/FileButton';
 import { PagedTable } from '../../components/PagedTable';
 import { SearchBox } from '../../components/SearchBox';
+import { Section } from '../../components/Section';
 import { useFormat } from '../../hooks/useAgency';
 import { useList } from '../../hooks/useQueries';
 import { IssueDialog } from './IssueDialog';
@@ -22,9 +23,7 @@ function IssueButton({ due }: { due: InvoiceDue }) {
       size="xs"
       variant="light"
       aria-label={title}
-      dialog={close => (
-        <IssueDialog title={title} due={[due]} onClose={close} />
-      )}
+      dialog={<IssueDialog title={title} due={[due]} />}
     >
       Issue
     </DialogButton>
@@ -37,24 +36,19 @@ function ToInvoice() {
   const ready = list.data?.filter(due => due.hasAddress) ?? [];
 
   return (
-    <Stack gap="sm">
-      <Group justify="space-between">
-        <Title order={2} size="h4">
-          To invoice
-        </Title>
+    <Section
+      title="To invoice"
+      actions={
         <DialogButton
           disabled={ready.length === 0}
-          dialog={close => (
-            <IssueDialog
-              title="Issue invoices for all listed"
-              due={ready}
-              onClose={close}
-            />
-          )}
+          dialog={
+            <IssueDialog title="Issue invoices for all listed" due={ready} />
+          }
         >
           Issue for all listed
         </DialogButton>
-      </Group>
+      }
+    >
       <PagedTable
         list={list}
         columns={{
@@ -67,7 +61,7 @@ function ToInvoice() {
         actions={due => <IssueButton due={due} />}
         empty="Nothing to invoice. Subcontractors’ timesheets show here once approved."
       />
-    </Stack>
+    </Section>
   );
 }
 
@@ -77,13 +71,10 @@ function Issued() {
   const list = useList<PayRecord>('/admin/pay', { kind: 'invoice', search });
 
   return (
-    <Stack gap="sm">
-      <Group justify="space-between">
-        <Title order={2} size="h4">
-          Issued
-        </Title>
-        <SearchBox label="Search by name" onSearch={setSearch} />
-      </Group>
+    <Section
+      title="Issued"
+      actions={<SearchBox label="Search by name" onSearch={setSearch} />}
+    >
       <PagedTable
         list={list}
         columns={{
@@ -103,7 +94,7 @@ function Issued() {
           search ? 'Nobody of that name has an invoice.' : 'No invoices yet.'
         }
       />
-    </Stack>
+    </Section>
   );
 }
 

@@ -7,9 +7,9 @@ import { api } from '../../services/api';
 import { showDone } from '../../services/messages';
 import { useOneByOne } from './useOneByOne';
 
-type Props = { title: string; due: InvoiceDue[]; onClose: () => void };
+type Props = { title: string; due: InvoiceDue[] };
 
-export function IssueDialog({ title, due, onClose }: Props) {
+export function IssueDialog({ title, due }: Props) {
   const dates = due.flatMap(each => [each.firstDate, each.lastDate]).sort();
   const form = useForm<InvoicePeriod>({
     initialValues: { from: dates.at(0) ?? '', to: dates.at(-1) ?? '' },
@@ -38,7 +38,6 @@ export function IssueDialog({ title, due, onClose }: Props) {
       form={form}
       submitLabel="Issue"
       onSubmit={issueEach}
-      onClose={onClose}
     >
       <Text>
         An invoice takes a subcontractor’s approved timesheets from this period.

@@ -1,4 +1,4 @@
-import { Anchor, FileInput, Progress, Text } from '@mantine/core';
+import { FileInput, Progress } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ImportResult } from '@rotalight/core/imports/schemas';
 import {
@@ -7,10 +7,10 @@ import {
   type PayRunPreview,
 } from '@rotalight/core/pay/payRuns';
 import { v4 as uuid } from 'uuid';
+import { CsvInput } from '../../components/CsvInput';
 import { FormDialog } from '../../components/FormDialog';
 import { api } from '../../services/api';
 import { showDone, wordError } from '../../services/messages';
-import { saveFile } from '../../services/saveFile';
 import { namedPdfs } from './namedPdfs';
 import { useOneByOne } from './useOneByOne';
 
@@ -24,7 +24,7 @@ function uploadPayslip(payRunId: string, pdf: File) {
     });
 }
 
-export function PayRunDialog({ onClose }: { onClose: () => void }) {
+export function PayRunDialog() {
   const form = useForm<Files>({ initialValues: { csv: null, pdfs: [] } });
   const { percent, forEach } = useOneByOne();
 
@@ -52,25 +52,16 @@ export function PayRunDialog({ onClose }: { onClose: () => void }) {
       size="lg"
       form={form}
       submitLabel="Add payslips"
-      onSubmit={submit}
-      onClose={onClose}
+      // A corrected CSV has to be chosen afresh, or the browser won't read it.
+      onSubmit={files =>
+        submit(files).finally(() => form.setFieldValue('csv', null))
+      }
     >
-      <Text>
-        Give each payslip a row in{' '}
-        <Anchor
-          component="button"
-          type="button"
-          underline="always"
-          onClick={() => saveFile('pay-run.csv', payRunTemplate)}
-        >
-          the template
-        </Anchor>
-        , with the name of its PDF. If any row is wrong, nothing is added.
-      </Text>
-      <FileInput
+      <CsvInput
         label="CSV of amounts"
-        placeholder="Choose a file"
-        accept=".csv,.tsv,.txt"
+        description="A row for each payslip, with the name of its PDF."
+        templateName="pay-run.csv"
+        template={payRunTemplate}
         {...form.getInputProps('csv')}
       />
       <FileInput

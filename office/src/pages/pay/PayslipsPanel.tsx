@@ -28,7 +28,7 @@ export function PayslipsPanel() {
         <SearchBox label="Search by name" onSearch={setSearch} />
         <DialogButton
           leftSection={<Upload size={16} />}
-          dialog={close => <PayRunDialog onClose={close} />}
+          dialog={<PayRunDialog />}
         >
           Add a pay run
         </DialogButton>

@@ -1,8 +1,9 @@
-import { Modal, Stack, Text } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
 import type { BankDetails, FullNumber } from '@rotalight/core/bank/schemas';
 import { fullName } from '@rotalight/core/staff/user';
 import { useQuery } from '@tanstack/react-query';
 import { Eye } from 'react-feather';
+import { Dialog } from '../../components/Dialog';
 import { DialogButton } from '../../components/DialogButton';
 import { Loaded } from '../../components/Loaded';
 import { useFormat } from '../../hooks/useAgency';
@@ -39,8 +40,7 @@ function Revealed({ details }: { details: BankDetails }) {
             </Text>
             {looks.map((look, index) => (
               <Text key={index} size="sm" c="dimmed">
-                {fullName(look)}, {format.day(look.lookedAt, 'medium')} at{' '}
-                {format.time(look.lookedAt)}
+                {fullName(look)}, {format.moment(look.lookedAt)}
               </Text>
             ))}
           </div>
@@ -56,11 +56,11 @@ export function FullNumberButton({ details }: { details: BankDetails }) {
       size="xs"
       variant="light"
       leftSection={<Eye size={14} />}
-      dialog={close => (
-        <Modal opened title={details.accountName} onClose={close}>
+      dialog={
+        <Dialog title={details.accountName}>
           <Revealed details={details} />
-        </Modal>
-      )}
+        </Dialog>
+      }
     >
       Show number
     </DialogButton>

@@ -1,7 +1,6 @@
-import { Modal } from '@mantine/core';
 import { fullName, type User } from '@rotalight/core/staff/user';
 import { DialogButton } from '../../components/DialogButton';
-import { WorkerProfile } from './WorkerProfile';
+import { ProfileDialog } from './ProfileDialog';
 
 type Props = { userId: string; worker: Pick<User, 'firstName' | 'lastName'> };
 
@@ -11,11 +10,7 @@ export function WorkerButton({ userId, worker }: Props) {
     <DialogButton
       variant="transparent"
       px={0}
-      dialog={close => (
-        <Modal opened size="xl" title={fullName(worker)} onClose={close}>
-          <WorkerProfile userId={userId} />
-        </Modal>
-      )}
+      dialog={<ProfileDialog userId={userId} name={fullName(worker)} />}
     >
       {fullName(worker)}
     </DialogButton>

@@ -23,9 +23,9 @@ function newQuestion(): ReportField {
   };
 }
 
-type Props = { edited?: ReportForm; onClose: () => void };
+type Props = { edited?: ReportForm };
 
-export function FormBuilder({ edited, onClose }: Props) {
+export function FormBuilder({ edited }: Props) {
   const form = useForm<FormDesign>({
     initialValues: edited ?? { title: '', fields: [newQuestion()] },
   });
@@ -44,7 +44,6 @@ export function FormBuilder({ edited, onClose }: Props) {
       form={form}
       submitLabel="Save form"
       onSubmit={save}
-      onClose={onClose}
     >
       <TextInput
         label="Title"

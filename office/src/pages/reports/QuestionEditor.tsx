@@ -9,7 +9,8 @@ import {
 } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { fieldTypes, type FormDesign } from '@rotalight/core/reports/forms';
-import { ArrowDown, ArrowUp, Trash2 } from 'react-feather';
+import { Trash2 } from 'react-feather';
+import { MoveButtons } from '../../components/MoveButtons';
 
 const typeNames = {
   shortText: 'Short text',
@@ -25,8 +26,6 @@ type Props = { form: UseFormReturnType<FormDesign>; index: number };
 export function QuestionEditor({ form, index }: Props) {
   const { fields } = form.values;
   const path = `fields.${index}`;
-  const moveTo = (to: number) =>
-    form.reorderListItem('fields', { from: index, to });
 
   return (
     <Fieldset legend={`Question ${index + 1}`} p="sm" pt={0}>
@@ -48,26 +47,16 @@ export function QuestionEditor({ form, index }: Props) {
             mr="xs"
             {...form.getInputProps(`${path}.required`, { type: 'checkbox' })}
           />
+          <MoveButtons
+            name={`question ${index + 1}`}
+            index={index}
+            count={fields.length}
+            onMove={move => form.reorderListItem('fields', move)}
+          />
           <ActionIcon
-            variant="subtle"
-            aria-label="Move up"
-            disabled={index === 0}
-            onClick={() => moveTo(index - 1)}
-          >
-            <ArrowUp size={16} />
-          </ActionIcon>
-          <ActionIcon
-            variant="subtle"
-            aria-label="Move down"
-            disabled={index === fields.length - 1}
-            onClick={() => moveTo(index + 1)}
-          >
-            <ArrowDown size={16} />
-          </ActionIcon>
-          <ActionIcon
-            variant="subtle"
+            variant="light"
             color="red"
-            aria-label="Remove"
+            aria-label={`Remove question ${index + 1}`}
             disabled={fields.length === 1}
             onClick={() => form.removeListItem('fields', index)}
           >
@@ -78,7 +67,7 @@ export function QuestionEditor({ form, index }: Props) {
       {fields[index]?.type === 'choice' && (
         <TagsInput
           label="Options"
-          description="Press Enter after each one."
+          description="Press Enter after each."
           mt="xs"
           splitChars={[]}
           {...form.getInputProps(`${path}.options`)}

@@ -1,18 +1,19 @@
-import { Modal, Stack, Text } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
 import { wordAnswer } from '@rotalight/core/reports/answers';
 import type { Report } from '@rotalight/core/reports/schemas';
+import { Dialog } from '../../components/Dialog';
 import { FileView } from '../../components/FileView';
 import { SentBy } from '../../components/SentBy';
 import { useFormat } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
 
-type Props = { report: Report; onClose: () => void };
+type Props = { report: Report };
 
-export function ReportDialog({ report, onClose }: Props) {
+export function ReportDialog({ report }: Props) {
   const t = useLabels();
   const format = useFormat();
   return (
-    <Modal opened size="lg" title={report.title} onClose={onClose}>
+    <Dialog size="lg" title={report.title}>
       <Stack>
         <SentBy record={report} />
         {report.fields.map(question => (
@@ -33,6 +34,6 @@ export function ReportDialog({ report, onClose }: Props) {
           />
         ))}
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }

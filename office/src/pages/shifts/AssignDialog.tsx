@@ -1,13 +1,16 @@
-import { Badge, Group, Modal, Stack } from '@mantine/core';
+import { Badge, Group, Stack } from '@mantine/core';
 import type { Candidate, RotaShift } from '@rotalight/core/shifts/rota';
 import { fullName } from '@rotalight/core/staff/user';
 import { useState } from 'react';
 import { ActionButton } from '../../components/ActionButton';
+import { Dialog } from '../../components/Dialog';
 import { PagedTable } from '../../components/PagedTable';
 import { SearchBox } from '../../components/SearchBox';
+import { ShiftLines, type ShiftOutline } from '../../components/ShiftLines';
+import { WorkerName } from '../../components/WorkerName';
+import { useCloseDialog } from '../../hooks/useCloseDialog';
 import { useList } from '../../hooks/useQueries';
 import { api } from '../../services/api';
-import { ShiftLines, WorkerName } from './cells';
 
 const blockedReasons = {
   overlaps_shift: 'On another shift',
@@ -26,17 +29,18 @@ function Freedom({ candidate }: { candidate: Candidate }) {
   );
 }
 
-type Props = { shift: RotaShift; onClose: () => void };
+type Props = { shift: ShiftOutline; holder?: RotaShift['assignee'] };
 
-export function AssignDialog({ shift, onClose }: Props) {
+export function AssignDialog({ shift, holder }: Props) {
+  const close = useCloseDialog();
   const [search, setSearch] = useState('');
   const candidates = useList<Candidate>(
     `/admin/shifts/${shift.id}/candidates`,
     { search },
   );
-  const isHolder = (candidate: Candidate) => candidate.id === shift.assigneeId;
+  const isHolder = (candidate: Candidate) => candidate.id === holder?.id;
   const assign = (assigneeId: string | null) =>
-    api.post(`/admin/shifts/${shift.id}/assign`, { assigneeId }).then(onClose);
+    api.post(`/admin/shifts/${shift.id}/assign`, { assigneeId }).then(close);
 
   const action = (candidate: Candidate) =>
     !isHolder(candidate) && (
@@ -51,17 +55,17 @@ export function AssignDialog({ shift, onClose }: Props) {
     );
 
   return (
-    <Modal opened title="Assign shift" size="xl" onClose={onClose}>
+    <Dialog title="Assign shift" size="xl">
       <Stack>
         <Group justify="space-between">
           <ShiftLines shift={shift} />
-          {shift.assignee && (
+          {holder && (
             <ActionButton
               variant="light"
               color="red"
               action={() => assign(null)}
             >
-              Unassign {fullName(shift.assignee)}
+              Unassign {fullName(holder)}
             </ActionButton>
           )}
         </Group>
@@ -85,6 +89,6 @@ export function AssignDialog({ shift, onClose }: Props) {
           }
         />
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }

@@ -3,21 +3,21 @@ import { useForm } from '@mantine/form';
 import type { RotaShift } from '@rotalight/core/shifts/rota';
 import { fullName } from '@rotalight/core/staff/user';
 import { FormDialog } from '../../components/FormDialog';
+import { ShiftLines } from '../../components/ShiftLines';
 import { api } from '../../services/api';
-import { ShiftLines } from './cells';
 
-type Props = { shift: RotaShift; onClose: () => void };
+type Props = { shift: RotaShift };
 
-export function CancelShiftDialog({ shift, onClose }: Props) {
+export function CancelShiftDialog({ shift }: Props) {
   const form = useForm({ initialValues: { reason: '' } });
   return (
     <FormDialog
       title="Cancel this shift for good?"
       form={form}
       submitLabel="Cancel the shift"
+      cancelLabel="Keep it"
       isDestructive
       onSubmit={values => api.post(`/admin/shifts/${shift.id}/cancel`, values)}
-      onClose={onClose}
     >
       <ShiftLines shift={shift} />
       {shift.assignee && (

@@ -22,9 +22,9 @@ function valuesOf(shift: RotaShift): ShiftValues {
   };
 }
 
-type Props = { shift: RotaShift; onClose: () => void };
+type Props = { shift: RotaShift };
 
-export function ChangeShiftDialog({ shift, onClose }: Props) {
+export function ChangeShiftDialog({ shift }: Props) {
   const { sites } = useSites();
   const form = useForm({ initialValues: valuesOf(shift) });
 
@@ -48,7 +48,6 @@ export function ChangeShiftDialog({ shift, onClose }: Props) {
       form={form}
       submitLabel="Save"
       onSubmit={save}
-      onClose={onClose}
     >
       <ShiftFields form={form} />
       {shift.assignee && (

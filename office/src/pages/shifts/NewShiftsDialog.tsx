@@ -2,8 +2,8 @@ import {
   Checkbox,
   Divider,
   Group,
+  NativeSelect,
   NumberInput,
-  Select,
   SimpleGrid,
   TextInput,
 } from '@mantine/core';
@@ -25,10 +25,9 @@ type Values = ShiftValues & {
 type Props = {
   date: string;
   onAdded: (firstDate: string) => void;
-  onClose: () => void;
 };
 
-export function NewShiftsDialog({ date, onAdded, onClose }: Props) {
+export function NewShiftsDialog({ date, onAdded }: Props) {
   const format = useFormat();
   const form = useForm<Values>({
     initialValues: {
@@ -70,21 +69,19 @@ export function NewShiftsDialog({ date, onAdded, onClose }: Props) {
       form={form}
       submitLabel="Add"
       onSubmit={add}
-      onClose={onClose}
     >
       <ShiftFields form={form} />
       <Divider />
       <SimpleGrid cols={{ xs: 3 }}>
         <NumberInput
           label="People needed"
+          required
           min={1}
           allowDecimal={false}
-          hideControls
           {...form.getInputProps('headcount')}
         />
-        <Select
+        <NativeSelect
           label="Repeat"
-          allowDeselect={false}
           data={['Never', 'Weekly']}
           {...form.getInputProps('repeat')}
         />

@@ -3,12 +3,13 @@ import type { Tone } from '@rotalight/core/look/colors';
 import type { RotaShift } from '@rotalight/core/shifts/rota';
 import { DialogButton } from '../../components/DialogButton';
 import { PagedTable } from '../../components/PagedTable';
+import { ShiftTimes } from '../../components/ShiftTimes';
 import { TwoLines } from '../../components/TwoLines';
+import { WorkerName } from '../../components/WorkerName';
 import { useFormat } from '../../hooks/useAgency';
 import type { List } from '../../hooks/useQueries';
 import { AssignDialog } from './AssignDialog';
 import { CancelShiftDialog } from './CancelShiftDialog';
-import { WorkerName } from './cells';
 import { ChangeShiftDialog } from './ChangeShiftDialog';
 
 export const statuses: Record<
@@ -32,7 +33,7 @@ function ShiftActions({ shift }: { shift: RotaShift }) {
         <DialogButton
           size="xs"
           variant={status === 'open' ? 'filled' : 'light'}
-          dialog={close => <AssignDialog shift={shift} onClose={close} />}
+          dialog={<AssignDialog shift={shift} holder={shift.assignee} />}
         >
           {status === 'open' ? 'Assign' : 'Reassign'}
         </DialogButton>
@@ -40,15 +41,15 @@ function ShiftActions({ shift }: { shift: RotaShift }) {
       <DialogButton
         size="xs"
         variant="light"
-        dialog={close => <ChangeShiftDialog shift={shift} onClose={close} />}
+        dialog={<ChangeShiftDialog shift={shift} />}
       >
         Change
       </DialogButton>
       <DialogButton
         size="xs"
-        variant="subtle"
+        variant="light"
         color="red"
-        dialog={close => <CancelShiftDialog shift={shift} onClose={close} />}
+        dialog={<CancelShiftDialog shift={shift} />}
       >
         Cancel
       </DialogButton>
@@ -62,12 +63,7 @@ export function RotaTable({ list }: { list: List<RotaShift> }) {
     <PagedTable
       list={list}
       columns={{
-        When: shift => (
-          <TwoLines
-            main={format.day(shift.startAt, 'short', shift.site.timeZone)}
-            detail={format.times(shift, shift.site.timeZone)}
-          />
-        ),
+        When: shift => <ShiftTimes shift={shift} />,
         Shift: ({ role, site, loneWorker }) => (
           <TwoLines
             main={role}
@@ -77,7 +73,7 @@ export function RotaTable({ list }: { list: List<RotaShift> }) {
         Rate: ({ payRate, rateUnit }) => (
           <TwoLines
             main={format.money(payRate)}
-            detail={rateUnit === 'hour' ? 'an hour' : 'a shift'}
+            detail={rateUnit === 'hour' ? 'hourly' : 'fixed'}
           />
         ),
         Worker: ({ assignee }) => assignee && <WorkerName worker={assignee} />,

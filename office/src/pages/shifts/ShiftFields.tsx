@@ -1,8 +1,8 @@
 import {
   Checkbox,
   Group,
+  NativeSelect,
   NumberInput,
-  Select,
   SimpleGrid,
   Textarea,
   TextInput,
@@ -28,6 +28,8 @@ export function ShiftFields<Values extends ShiftValues>({
   const { sites, options } = useSites();
   const { siteId, startTime, endTime } = form.getValues();
   const timeZone = sites.find(site => site.id === siteId)?.timeZone;
+  const sitePrompt =
+    sites.length > 0 ? 'Choose a site' : 'Add one under Sites first';
   const endsNextDay = endTime !== '' && endTime <= startTime;
 
   return (
@@ -39,13 +41,10 @@ export function ShiftFields<Values extends ShiftValues>({
           data-autofocus
           {...form.getInputProps('role')}
         />
-        <Select
+        <NativeSelect
           label="Site"
           required
-          searchable
-          allowDeselect={false}
-          data={options}
-          nothingFoundMessage="No such site. Add it under Sites."
+          data={[{ value: '', label: sitePrompt, disabled: true }, ...options]}
           {...form.getInputProps('siteId')}
         />
       </SimpleGrid>
@@ -76,17 +75,16 @@ export function ShiftFields<Values extends ShiftValues>({
           required
           {...form.getInputProps('payRate')}
         />
-        <Select
+        <NativeSelect
           label="Paid"
-          allowDeselect={false}
           data={rateUnits}
           {...form.getInputProps('rateUnit')}
         />
         <NumberInput
           label="Break (minutes)"
+          required
           min={0}
           allowDecimal={false}
-          hideControls
           {...form.getInputProps('breakMin')}
         />
       </SimpleGrid>

@@ -1,15 +1,15 @@
-import { ActionIcon, Button, Group, Select, Text } from '@mantine/core';
+import { ActionIcon, Button, Group, Text } from '@mantine/core';
 import type { Page as PageOf } from '@rotalight/core/api/paging';
 import type { RotaDay, RotaShift } from '@rotalight/core/shifts/rota';
 import { addDays } from '@rotalight/core/time/dates';
 import { weekOf } from '@rotalight/core/time/week';
-import { wallClock } from '@rotalight/core/time/zone';
 import { useState } from 'react';
 import { ChevronLeft, ChevronRight, Plus } from 'react-feather';
 import { DialogButton } from '../../components/DialogButton';
+import { Filter } from '../../components/Filter';
 import { ImportButton } from '../../components/ImportButton';
 import { Page } from '../../components/Page';
-import { useAgency, useFormat } from '../../hooks/useAgency';
+import { useFormat, useToday } from '../../hooks/useAgency';
 import { useList, useRecord } from '../../hooks/useQueries';
 import { NewShiftsDialog } from './NewShiftsDialog';
 import { RotaTable, statuses } from './RotaTable';
@@ -23,12 +23,12 @@ const statusOptions = Object.entries(statuses).map(([value, { label }]) => ({
 
 export function ShiftsPage() {
   const format = useFormat();
-  const today = wallClock(new Date(), useAgency().timeZone).date;
+  const today = useToday();
   const sites = useSites();
   const [{ from, to, dates }, setWeek] = useState(weekOf(today));
   const [day, setDay] = useState<string | null>(null);
-  const [siteId, setSiteId] = useState<string | null>(null);
-  const [status, setStatus] = useState<string | null>(null);
+  const [siteId, setSiteId] = useState<string>();
+  const [status, setStatus] = useState<string>();
 
   const counts = useRecord<PageOf<RotaDay>>('/admin/shifts/days', {
     from,
@@ -52,13 +52,12 @@ export function ShiftsPage() {
       <ImportButton kind="shifts" />
       <DialogButton
         leftSection={<Plus size={16} />}
-        dialog={close => (
+        dialog={
           <NewShiftsDialog
             date={day ?? (dates.includes(today) ? today : from)}
             onAdded={showWeekOf}
-            onClose={close}
           />
-        )}
+        }
       >
         Add shifts
       </DialogButton>
@@ -90,24 +89,20 @@ export function ShiftsPage() {
         <Text fw={600} ml="xs" mr="auto" aria-live="polite">
           {format.date(from, 'dayMonth')} to {format.date(to, 'medium')}
         </Text>
-        <Select
-          aria-label="Filter by site"
-          placeholder="All sites"
-          searchable
-          clearable
-          data={sites.options}
-          value={siteId}
-          onChange={setSiteId}
-        />
-        <Select
-          aria-label="Filter by status"
-          placeholder="Any status"
-          w={150}
-          clearable
-          data={statusOptions}
-          value={status}
-          onChange={setStatus}
-        />
+        <Group gap="xs">
+          <Filter
+            label="Filter by site"
+            all="All sites"
+            options={sites.options}
+            onChoose={setSiteId}
+          />
+          <Filter
+            label="Filter by status"
+            all="Any status"
+            options={statusOptions}
+            onChoose={setStatus}
+          />
+        </Group>
       </Group>
       <WeekDays
         days={dates}

@@ -1,16 +1,9 @@
-import { limits } from '@rotalight/core/api/limits';
 import type { Site } from '@rotalight/core/sites/schemas';
-import { useEffect } from 'react';
-import { useList } from '../../hooks/useQueries';
+import { useWholeList } from '../../hooks/useQueries';
 
-/** Every one of the agency's sites, and the same as a `Select` takes them. */
+/** Every one of the agency's sites, and the same as options to choose from. */
 export function useSites() {
-  const list = useList<Site>('/admin/sites', { limit: limits.pageRows });
-  const { data: sites = [], hasNextPage, fetchNextPage } = list;
-  useEffect(() => {
-    if (hasNextPage) void fetchNextPage();
-  }, [sites.length, hasNextPage, fetchNextPage]);
-
+  const sites = useWholeList<Site>('/admin/sites');
   const options = sites.map(({ id, name }) => ({ value: id, label: name }));
   return { sites, options };
 }

@@ -1,33 +1,23 @@
-import { Button, Modal, Stack, TextInput } from '@mantine/core';
+import { Button, Stack, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { Checkpoint, Site } from '@rotalight/core/sites/schemas';
 import { Printer } from 'react-feather';
 import { ConfirmButton } from '../../components/ConfirmButton';
+import { Dialog } from '../../components/Dialog';
 import { Form } from '../../components/Form';
 import { PagedTable } from '../../components/PagedTable';
-import { useList } from '../../hooks/useQueries';
+import { useList, useWholeList } from '../../hooks/useQueries';
 import { api } from '../../services/api';
 import { CodeSheet } from './CodeSheet';
 
-export function CheckpointsDialog({
-  site,
-  onClose,
-}: {
-  site: Site;
-  onClose: () => void;
-}) {
+export function CheckpointsDialog({ site }: { site: Site }) {
   const path = `/admin/sites/${site.id}/checkpoints`;
   const list = useList<Checkpoint>(path);
-  const checkpoints = list.data ?? [];
+  const checkpoints = useWholeList<Checkpoint>(path);
   const form = useForm({ initialValues: { label: '' } });
 
   return (
-    <Modal
-      opened
-      size="xl"
-      title={`Checkpoints at ${site.name}`}
-      onClose={onClose}
-    >
+    <Dialog size="lg" title={`Checkpoints at ${site.name}`}>
       <Stack>
         <Form
           form={form}
@@ -42,6 +32,18 @@ export function CheckpointsDialog({
             {...form.getInputProps('label')}
           />
         </Form>
+        {checkpoints.length > 0 && (
+          <>
+            <Button
+              variant="light"
+              leftSection={<Printer size={16} />}
+              onClick={() => print()}
+            >
+              Print the QR codes
+            </Button>
+            <CodeSheet site={site} checkpoints={checkpoints} />
+          </>
+        )}
         <PagedTable
           list={list}
           columns={{ Checkpoint: checkpoint => checkpoint.label }}
@@ -58,19 +60,7 @@ export function CheckpointsDialog({
           )}
           empty="No checkpoints yet. Each one gets a QR code for workers to scan."
         />
-        {checkpoints.length > 0 && (
-          <>
-            <Button
-              variant="light"
-              leftSection={<Printer size={16} />}
-              onClick={() => print()}
-            >
-              Print the QR codes
-            </Button>
-            <CodeSheet site={site} checkpoints={checkpoints} />
-          </>
-        )}
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }

@@ -12,14 +12,10 @@ function drawCode(canvas: HTMLCanvasElement | null, code: string) {
     );
 }
 
+type Props = { site: Site; checkpoints: Checkpoint[] };
+
 /** Unseen on screen. While it is mounted, it is all that the page prints. */
-export function CodeSheet({
-  site,
-  checkpoints,
-}: {
-  site: Site;
-  checkpoints: Checkpoint[];
-}) {
+export function CodeSheet({ site, checkpoints }: Props) {
   return createPortal(
     <div className="code-sheet">
       {checkpoints.map(({ id, label, code }) => (

@@ -7,13 +7,7 @@ import { api } from '../../services/api';
 
 const timeZones = Intl.supportedValuesOf('timeZone');
 
-export function SiteDialog({
-  site,
-  onClose,
-}: {
-  site?: Site;
-  onClose: () => void;
-}) {
+export function SiteDialog({ site }: { site?: Site }) {
   const { timeZone, config } = useAgency();
   const form = useForm({
     initialValues: {
@@ -37,7 +31,6 @@ export function SiteDialog({
           ? api.put(`/admin/sites/${site.id}`, values)
           : api.post('/admin/sites', values)
       }
-      onClose={onClose}
     >
       <TextInput
         label="Name"
@@ -51,14 +44,12 @@ export function SiteDialog({
           label="Latitude"
           placeholder="51.5007"
           required
-          hideControls
           {...form.getInputProps('lat')}
         />
         <NumberInput
           label="Longitude"
           placeholder="-0.1246"
           required
-          hideControls
           {...form.getInputProps('lng')}
         />
       </Group>
@@ -66,7 +57,6 @@ export function SiteDialog({
         label="Radius in metres"
         description="A check-in from further away needs a reason."
         required
-        hideControls
         allowDecimal={false}
         {...form.getInputProps('geofenceRadiusM')}
       />

@@ -17,10 +17,7 @@ export function SitesPage() {
     <Page
       title="Sites"
       actions={
-        <DialogButton
-          leftSection={<Plus size={16} />}
-          dialog={close => <SiteDialog onClose={close} />}
-        >
+        <DialogButton leftSection={<Plus size={16} />} dialog={<SiteDialog />}>
           Add a site
         </DialogButton>
       }
@@ -30,7 +27,7 @@ export function SitesPage() {
         list={sites}
         columns={{
           Site: site => <TwoLines main={site.name} detail={site.address} />,
-          Geofence: site => (
+          'Radius and position': site => (
             <TwoLines
               main={`${site.geofenceRadiusM} m`}
               detail={`${site.lat}, ${site.lng}`}
@@ -43,16 +40,14 @@ export function SitesPage() {
             <DialogButton
               size="xs"
               variant="light"
-              dialog={close => (
-                <CheckpointsDialog site={site} onClose={close} />
-              )}
+              dialog={<CheckpointsDialog site={site} />}
             >
               Checkpoints
             </DialogButton>
             <DialogButton
               size="xs"
               variant="light"
-              dialog={close => <SiteDialog site={site} onClose={close} />}
+              dialog={<SiteDialog site={site} />}
             >
               Edit
             </DialogButton>

@@ -2,6 +2,10 @@
   display: none;
 }
 
+@page {
+  margin: 12mm;
+}
+
 @media print {
   body:has(.code-sheet) {
     overflow: visible !important;
@@ -14,7 +18,8 @@
     grid-template-columns: 1fr 1fr;
   }
   .code-sheet section {
-    padding: 4mm;
+    align-content: center;
+    padding: 2mm 4mm;
     border: 1px dashed;
     text-align: center;
     break-inside: avoid;

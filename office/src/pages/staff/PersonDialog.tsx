@@ -9,10 +9,10 @@ const invitations = {
   coordinator: { title: 'Add a coordinator', path: '/admin/coordinators' },
 };
 
-type Props = { role: User['role']; person?: User; onClose: () => void };
+type Props = { role: User['role']; person?: User };
 
 /** Invites somebody or, given a person, corrects their details. */
-export function PersonDialog({ role, person, onClose }: Props) {
+export function PersonDialog({ role, person }: Props) {
   const form = useForm({
     initialValues: {
       firstName: '',
@@ -40,7 +40,6 @@ export function PersonDialog({ role, person, onClose }: Props) {
       form={form}
       submitLabel={person ? 'Save' : 'Send the invitation'}
       onSubmit={save}
-      onClose={onClose}
     >
       <Group grow align="start">
         <TextInput

@@ -3,8 +3,8 @@ import { DialogButton } from '../../components/DialogButton';
 import { ImportButton } from '../../components/ImportButton';
 import { Page } from '../../components/Page';
 import { PageTabs } from '../../components/PageTabs';
-import { ExpiringPanel } from '../profile/ExpiringPanel';
-import { PeopleTable } from './PeopleTable';
+import { ExpiringPanel } from './ExpiringPanel';
+import { PeoplePanel } from './PeoplePanel';
 import { PersonDialog } from './PersonDialog';
 
 export function StaffPage() {
@@ -13,13 +13,13 @@ export function StaffPage() {
       <ImportButton kind="staff" />
       <DialogButton
         variant="light"
-        dialog={close => <PersonDialog role="coordinator" onClose={close} />}
+        dialog={<PersonDialog role="coordinator" />}
       >
         Add a coordinator
       </DialogButton>
       <DialogButton
         leftSection={<Plus size={16} />}
-        dialog={close => <PersonDialog role="staff" onClose={close} />}
+        dialog={<PersonDialog role="staff" />}
       >
         Invite a worker
       </DialogButton>
@@ -32,13 +32,13 @@ export function StaffPage() {
           {
             name: 'workers',
             label: 'Workers',
-            content: <PeopleTable role="staff" />,
+            content: <PeoplePanel role="staff" />,
           },
           { name: 'expiring', label: 'Expiring', content: <ExpiringPanel /> },
           {
             name: 'coordinators',
             label: 'Coordinators',
-            content: <PeopleTable role="coordinator" />,
+            content: <PeoplePanel role="coordinator" />,
           },
         ]}
       />

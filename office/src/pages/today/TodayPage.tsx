@@ -4,9 +4,9 @@ import { PageTabs } from '../../components/PageTabs';
 import { useLiveEvent } from '../../hooks/useLive';
 import { useRecord } from '../../hooks/useQueries';
 import { refresh } from '../../services/queryClient';
-import { PastAlerts } from './PastAlerts';
+import { PastAlertsPanel } from './PastAlertsPanel';
 import { SafetyGaps } from './SafetyGaps';
-import { keptFresh, TodayShifts } from './TodayShifts';
+import { keptFresh, ShiftsPanel } from './ShiftsPanel';
 
 export function TodayPage() {
   const today = useRecord<Today>('/admin/today', {}, keptFresh).data;
@@ -16,7 +16,7 @@ export function TodayPage() {
     name: view,
     label,
     count: today?.counts[view],
-    content: <TodayShifts view={view} />,
+    content: <ShiftsPanel view={view} />,
   });
 
   return (
@@ -28,7 +28,11 @@ export function TodayPage() {
           tab('late', 'Late'),
           tab('flagged', 'Flagged'),
           tab('unfilled', 'Unfilled'),
-          { name: 'alerts', label: 'Past alerts', content: <PastAlerts /> },
+          {
+            name: 'alerts',
+            label: 'Past alerts',
+            content: <PastAlertsPanel />,
+          },
         ]}
       />
     </Page>

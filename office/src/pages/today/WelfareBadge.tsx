@@ -1,4 +1,4 @@
-import { Badge } from '@mantine/core';
+import { Badge, Text } from '@mantine/core';
 import type { TodayShift } from '@rotalight/core/attendance/today';
 import { useFormat } from '../../hooks/useAgency';
 
@@ -21,9 +21,15 @@ export function WelfareBadge({ shift }: { shift: TodayShift }) {
   const { color, words } =
     looks[response === 'ok' ? 'answered' : (response ?? status)];
   return (
-    <Badge color={acknowledgedAt ? 'grey' : color}>
-      {words} {format.time(respondedAt ?? dueAt, shift.site.timeZone)}
-      {acknowledgedAt && ', acknowledged'}
-    </Badge>
+    <>
+      <Badge color={acknowledgedAt ? 'grey' : color}>
+        {words} {format.time(respondedAt ?? dueAt, shift.site.timeZone)}
+      </Badge>
+      {acknowledgedAt && (
+        <Text size="sm" c="dimmed">
+          Acknowledged
+        </Text>
+      )}
+    </>
   );
 }

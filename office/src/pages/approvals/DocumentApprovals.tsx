@@ -3,8 +3,8 @@ import { fullName } from '@rotalight/core/staff/user';
 import { PagedTable } from '../../components/PagedTable';
 import { ReviewButtons } from '../../components/ReviewButtons';
 import { useList } from '../../hooks/useQueries';
-import { useDocumentColumns } from './useDocumentColumns';
-import { WorkerButton } from './WorkerButton';
+import { useDocumentColumns } from '../profile/useDocumentColumns';
+import { WorkerButton } from '../profile/WorkerButton';
 
 export function DocumentApprovals() {
   const list = useList<DocumentToReview>('/admin/documents');

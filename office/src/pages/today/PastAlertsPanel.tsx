@@ -5,7 +5,7 @@ import { useFormat } from '../../hooks/useAgency';
 import { useList } from '../../hooks/useQueries';
 import { AlertFacts } from './AlertFacts';
 
-export function PastAlerts() {
+export function PastAlertsPanel() {
   const format = useFormat();
   const list = useList<Alert>('/admin/alerts', { status: 'acknowledged' });
   return (
@@ -17,7 +17,7 @@ export function PastAlerts() {
         Acknowledged: ({ acknowledgedByName, acknowledgedAt: at }) => (
           <TwoLines
             main={acknowledgedByName}
-            detail={at && `${format.day(at, 'short')} ${format.time(at)}`}
+            detail={at && format.moment(at)}
           />
         ),
         Note: alert => alert.note,

@@ -4,9 +4,9 @@ import { PagedTable } from '../../components/PagedTable';
 import { ReviewButtons } from '../../components/ReviewButtons';
 import { useFormat } from '../../hooks/useAgency';
 import { useList } from '../../hooks/useQueries';
-import { Account } from './Account';
-import { FullNumberButton } from './FullNumberButton';
-import { WorkerButton } from './WorkerButton';
+import { Account } from '../profile/Account';
+import { FullNumberButton } from '../profile/FullNumberButton';
+import { WorkerButton } from '../profile/WorkerButton';
 
 export function BankApprovals() {
   const format = useFormat();

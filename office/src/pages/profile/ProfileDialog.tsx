@@ -1,14 +1,15 @@
-import { Card, Group, Stack, Text, Title } from '@mantine/core';
+import { Card, Group, Stack, Text } from '@mantine/core';
 import type { BankAccounts } from '@rotalight/core/bank/schemas';
 import type { RightToWorkDoc } from '@rotalight/core/documents/schemas';
 import { itemFacts, personalFacts } from '@rotalight/core/profile/facts';
 import { itemKinds } from '@rotalight/core/profile/itemKinds';
 import type { Profile, ProfileItem } from '@rotalight/core/profile/schemas';
-import type { ReactNode } from 'react';
+import { Dialog } from '../../components/Dialog';
 import { FileButton } from '../../components/FileButton';
 import { Loaded } from '../../components/Loaded';
 import { PagedTable } from '../../components/PagedTable';
 import { RowsTable } from '../../components/RowsTable';
+import { Section } from '../../components/Section';
 import { useFormat } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
 import { useList, useRecord } from '../../hooks/useQueries';
@@ -17,17 +18,6 @@ import { CheckBadge } from './CheckBadge';
 import { Facts } from './Facts';
 import { FullNumberButton } from './FullNumberButton';
 import { useDocumentColumns } from './useDocumentColumns';
-
-function Part({ title, children }: { title: string; children: ReactNode }) {
-  return (
-    <Stack gap="xs">
-      <Title order={3} size="h5">
-        {title}
-      </Title>
-      {children}
-    </Stack>
-  );
-}
 
 function Accounts({ userId }: { userId: string }) {
   const query = useRecord<BankAccounts>(`/admin/staff/${userId}/bank`);
@@ -69,13 +59,15 @@ function Background({ items }: { items: ProfileItem[] }) {
     </Card>
   );
   return kinds.map(kind => (
-    <Part key={kind} title={t(`${kind}.section`)}>
+    <Section key={kind} title={t(`${kind}.section`)}>
       {items.filter(item => item.kind === kind).map(card)}
-    </Part>
+    </Section>
   ));
 }
 
-export function WorkerProfile({ userId }: { userId: string }) {
+type Props = { userId: string; name: string };
+
+export function ProfileDialog({ userId, name }: Props) {
   const t = useLabels();
   const format = useFormat();
   const query = useRecord<Profile>(`/admin/staff/${userId}/profile`);
@@ -83,23 +75,25 @@ export function WorkerProfile({ userId }: { userId: string }) {
   const documentColumns = useDocumentColumns();
 
   return (
-    <Loaded query={query}>
-      {profile => (
-        <Stack gap="lg">
-          <Facts facts={personalFacts(profile, format)} />
-          <Part title={t('rightToWork')}>
-            <PagedTable
-              list={documents}
-              columns={documentColumns}
-              empty="No documents have been sent."
-            />
-          </Part>
-          <Part title={t('bankDetails')}>
-            <Accounts userId={userId} />
-          </Part>
-          <Background items={profile.items} />
-        </Stack>
-      )}
-    </Loaded>
+    <Dialog size="xl" title={name}>
+      <Loaded query={query}>
+        {profile => (
+          <Stack gap="lg">
+            <Facts facts={personalFacts(profile, format)} />
+            <Section title={t('rightToWork')}>
+              <PagedTable
+                list={documents}
+                columns={documentColumns}
+                empty="No documents have been sent."
+              />
+            </Section>
+            <Section title={t('bankDetails')}>
+              <Accounts userId={userId} />
+            </Section>
+            <Background items={profile.items} />
+          </Stack>
+        )}
+      </Loaded>
+    </Dialog>
   );
 }

@@ -1,46 +1,36 @@
-import { Select, Stack, Text } from '@mantine/core';
-import { limits } from '@rotalight/core/api/limits';
+import { Stack, Text } from '@mantine/core';
 import { excerptOf } from '@rotalight/core/reports/answers';
 import type { ReportForm } from '@rotalight/core/reports/forms';
 import type { Report } from '@rotalight/core/reports/schemas';
 import { fullName } from '@rotalight/core/staff/user';
 import { useState } from 'react';
 import { DialogButton } from '../../components/DialogButton';
+import { Filter } from '../../components/Filter';
 import { PagedTable } from '../../components/PagedTable';
 import { TwoLines } from '../../components/TwoLines';
 import { useFormat } from '../../hooks/useAgency';
-import { useList } from '../../hooks/useQueries';
+import { useList, useWholeList } from '../../hooks/useQueries';
 import { ReportDialog } from './ReportDialog';
 
-export function SentReports() {
+export function ReceivedPanel() {
   const format = useFormat();
-  const [formId, setFormId] = useState<string | null>(null);
-  const forms = useList<ReportForm>('/admin/report-forms', {
-    limit: limits.pageRows,
-  });
+  const [formId, setFormId] = useState<string>();
+  const forms = useWholeList<ReportForm>('/admin/report-forms');
   const list = useList<Report>('/admin/reports', { formId });
 
   return (
     <Stack>
-      <Select
-        aria-label="Form"
-        placeholder="All forms"
-        maw={320}
-        clearable
-        data={forms.data?.map(form => ({ value: form.id, label: form.title }))}
-        value={formId}
-        onChange={setFormId}
+      <Filter
+        label="Filter by form"
+        all="All forms"
+        options={forms.map(form => ({ value: form.id, label: form.title }))}
+        onChoose={setFormId}
       />
       <PagedTable
         list={list}
         empty="No reports have come in. Workers fill in your forms on their phones."
         columns={{
-          Sent: ({ submittedAt }) => (
-            <TwoLines
-              main={format.day(submittedAt, 'medium')}
-              detail={format.time(submittedAt)}
-            />
-          ),
+          Sent: report => format.moment(report.submittedAt),
           Worker: report => (
             <TwoLines
               main={fullName(report.worker)}
@@ -59,7 +49,7 @@ export function SentReports() {
             size="xs"
             variant="light"
             aria-label={`Read ${report.title} from ${fullName(report.worker)}`}
-            dialog={close => <ReportDialog report={report} onClose={close} />}
+            dialog={<ReportDialog report={report} />}
           >
             Read
           </DialogButton>

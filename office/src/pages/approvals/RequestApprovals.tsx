@@ -2,10 +2,10 @@ import type { PendingRequest } from '@rotalight/core/shifts/rota';
 import { fullName } from '@rotalight/core/staff/user';
 import { PagedTable } from '../../components/PagedTable';
 import { ReviewButtons } from '../../components/ReviewButtons';
-import { TwoLines } from '../../components/TwoLines';
+import { ShiftLines } from '../../components/ShiftLines';
+import { WorkerName } from '../../components/WorkerName';
 import { useFormat } from '../../hooks/useAgency';
 import { useList } from '../../hooks/useQueries';
-import { ShiftLines, WorkerName } from './cells';
 
 const wording = {
   take: { name: 'request', empty: 'Nobody is waiting to hear about a shift.' },
@@ -24,12 +24,7 @@ export function RequestApprovals({ kind }: Pick<PendingRequest, 'kind'>) {
         ...(kind === 'release' && {
           Reason: ({ reason }: PendingRequest) => reason,
         }),
-        Asked: ({ createdAt }) => (
-          <TwoLines
-            main={format.day(createdAt, 'dayMonth')}
-            detail={format.time(createdAt)}
-          />
-        ),
+        Asked: ({ createdAt }) => format.moment(createdAt),
       }}
       actions={({ id, worker }) => (
         <ReviewButtons

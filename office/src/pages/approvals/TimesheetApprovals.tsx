@@ -7,6 +7,7 @@ import type {
 import { useState } from 'react';
 import { PagedTable } from '../../components/PagedTable';
 import { ReviewButtons } from '../../components/ReviewButtons';
+import { ShiftTimes } from '../../components/ShiftTimes';
 import { TwoLines } from '../../components/TwoLines';
 import { useFormat } from '../../hooks/useAgency';
 import { useList } from '../../hooks/useQueries';
@@ -84,12 +85,7 @@ export function TimesheetApprovals() {
               onChange={() => toggle(row.id)}
             />
           ),
-          Shift: ({ shift, shift: { site } }) => (
-            <TwoLines
-              main={format.day(shift.startAt, 'short', site.timeZone)}
-              detail={format.times(shift, site.timeZone)}
-            />
-          ),
+          Shift: ({ shift }) => <ShiftTimes shift={shift} />,
           Attendance: row => <Attendance timesheet={row} />,
           'Signed for': row => (
             <>

@@ -6,7 +6,7 @@ import { TwoLines } from '../../components/TwoLines';
 import { useFormat } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
 import { useList } from '../../hooks/useQueries';
-import { WorkerButton } from './WorkerButton';
+import { WorkerButton } from '../profile/WorkerButton';
 
 export function ExpiringPanel() {
   const t = useLabels();

@@ -1,4 +1,4 @@
-import { Badge, Modal, Stack } from '@mantine/core';
+import { Badge, Stack } from '@mantine/core';
 import type { ListedUser } from '@rotalight/core/staff/schemas';
 import { fullName, type User } from '@rotalight/core/staff/user';
 import { useState } from 'react';
@@ -11,7 +11,7 @@ import { TwoLines } from '../../components/TwoLines';
 import { useList } from '../../hooks/useQueries';
 import { useSignedInUser } from '../../hooks/useSignedInUser';
 import { api } from '../../services/api';
-import { WorkerProfile } from '../profile/WorkerProfile';
+import { ProfileDialog } from '../profile/ProfileDialog';
 import { PersonDialog } from './PersonDialog';
 
 const employmentNames = {
@@ -62,24 +62,21 @@ function SuspendButton({ person }: { person: ListedUser }) {
 
 function PersonActions({ person }: { person: ListedUser }) {
   const isSelf = useSignedInUser()?.id === person.id;
-  const profile = (close: () => void) => (
-    <Modal opened size="xl" title={fullName(person)} onClose={close}>
-      <WorkerProfile userId={person.id} />
-    </Modal>
-  );
   return (
     <>
       {person.role === 'staff' && (
-        <DialogButton size="xs" variant="light" dialog={profile}>
+        <DialogButton
+          size="xs"
+          variant="light"
+          dialog={<ProfileDialog userId={person.id} name={fullName(person)} />}
+        >
           Profile
         </DialogButton>
       )}
       <DialogButton
         size="xs"
         variant="light"
-        dialog={close => (
-          <PersonDialog role={person.role} person={person} onClose={close} />
-        )}
+        dialog={<PersonDialog role={person.role} person={person} />}
       >
         Edit
       </DialogButton>
@@ -88,7 +85,7 @@ function PersonActions({ person }: { person: ListedUser }) {
   );
 }
 
-export function PeopleTable({ role }: { role: User['role'] }) {
+export function PeoplePanel({ role }: { role: User['role'] }) {
   const [search, setSearch] = useState('');
   const people = useList<ListedUser>('/admin/staff', { role, search });
   return (

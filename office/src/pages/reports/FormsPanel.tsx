@@ -16,13 +16,14 @@ function FormActions({ form }: { form: ReportForm }) {
         size="xs"
         variant="light"
         aria-label={`Edit ${title}`}
-        dialog={close => <FormBuilder edited={form} onClose={close} />}
+        dialog={<FormBuilder edited={form} />}
       >
         Edit
       </DialogButton>
       <ActionButton
         size="xs"
-        variant="default"
+        variant="light"
+        color={isWithdrawn ? undefined : 'red'}
         aria-label={`${change} ${title}`}
         action={() =>
           api.patch(`/admin/report-forms/${id}`, { isWithdrawn: !isWithdrawn })
@@ -34,7 +35,7 @@ function FormActions({ form }: { form: ReportForm }) {
   );
 }
 
-export function ReportForms() {
+export function FormsPanel() {
   const list = useList<ReportForm>('/admin/report-forms');
   return (
     <PagedTable
@@ -44,7 +45,7 @@ export function ReportForms() {
         Form: form => form.title,
         Questions: form => form.fields.length,
         Status: ({ isWithdrawn }) => (
-          <Badge color={isWithdrawn ? 'gray' : 'green'}>
+          <Badge color={isWithdrawn ? 'grey' : 'green'}>
             {isWithdrawn ? 'Withdrawn' : 'In use'}
           </Badge>
         ),

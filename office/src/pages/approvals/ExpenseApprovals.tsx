@@ -21,7 +21,7 @@ export function ExpenseApprovals() {
 
   return (
     <Grid>
-      <Grid.Col span={{ base: 12, lg: shown ? 8 : 12 }}>
+      <Grid.Col span={{ base: 12, sm: shown ? 7 : 12 }}>
         <PagedTable
           list={list}
           empty="No expense claims are waiting."
@@ -53,7 +53,7 @@ export function ExpenseApprovals() {
         />
       </Grid.Col>
       {shown && (
-        <Grid.Col span={{ base: 12, lg: 4 }}>
+        <Grid.Col span={{ base: 12, sm: 5 }}>
           <ClaimReview key={shown.id} claim={shown} />
         </Grid.Col>
       )}

@@ -6,7 +6,7 @@ import { ReviewButtons } from '../../components/ReviewButtons';
 import { SentBy } from '../../components/SentBy';
 import { useFormat } from '../../hooks/useAgency';
 
-const UNDER_HEADER = 'calc(var(--app-shell-header-offset, 0rem) + 1rem)';
+const UNDER_HEADER = 'calc(var(--app-shell-header-offset) + 1rem)';
 
 export function ClaimReview({ claim }: { claim: Expense }) {
   const amount = useFormat().money(claim.amount, claim.currency);
@@ -24,7 +24,7 @@ export function ClaimReview({ claim }: { claim: Expense }) {
         </Group>
         <Text style={{ whiteSpace: 'pre-line' }}>{claim.description}</Text>
         <SentBy record={claim} />
-        <FileView fileId={claim.receiptFileId} title="Receipt" height="50vh" />
+        <FileView fileId={claim.receiptFileId} title="Receipt" height="42vh" />
       </Stack>
     </Card>
   );
