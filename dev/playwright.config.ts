@@ -8,8 +8,9 @@ const executablePath =
 export default defineConfig({
   testDir: 'src/browserTests',
   outputDir: '../test-results',
+  globalSetup: './src/browserTests/buildOffice.ts',
   reporter: 'list',
-  workers: 1,
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {

@@ -1,25 +1,20 @@
-import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import request from 'supertest';
 import { aWrite } from '../testing/builders';
 import { createClient, recordFrom } from '../testing/client';
-import { useDeployment } from './useDeployment';
+import { deploy } from './deployment';
+import { download, press, submitDialog } from './gestures';
 
 const COORDINATOR = 'office@example.com';
 const WORKER = 'ana@example.com';
-const deployment = useDeployment(COORDINATOR);
+let deployment;
 
-const press = (page, name) =>
-  page.getByRole('button', { name, exact: true }).last().click();
+test.beforeAll(async () => {
+  deployment = await deploy(COORDINATOR);
+});
+test.afterAll(() => deployment.remove());
+
 const open = (page, name) => page.getByRole('link', { name }).click();
-
-async function submitDialog(page, fields, button) {
-  const dialog = page.getByRole('dialog');
-  for (const [label, value] of Object.entries(fields))
-    await dialog.getByLabel(new RegExp(`^${label}`)).fill(value);
-  await press(dialog, button);
-  await expect(dialog).toBeHidden();
-}
 
 async function signInToOffice(page) {
   await page.goto(deployment.url);
@@ -83,8 +78,10 @@ test('a new agency gets from its first site to a payroll export in the office al
 
   await open(page, 'Shifts');
   await press(page, 'Add shifts');
-  await page.getByRole('dialog').getByLabel(/^Site/).click();
-  await page.getByRole('option', { name: 'Harbour House' }).click();
+  await page
+    .getByRole('dialog')
+    .getByLabel(/^Site/)
+    .selectOption('Harbour House');
   await submitDialog(
     page,
     { Role: 'Receptionist', Date: '2024-06-03', Rate: '12.50' },
@@ -101,9 +98,7 @@ test('a new agency gets from its first site to a payroll export in the office al
 
   await open(page, 'Pay');
   await press(page, 'Export timesheets');
-  const download = page.waitForEvent('download');
-  await submitDialog(page, {}, 'Export');
-
-  const csv = await readFile(await (await download).path(), 'utf8');
-  expect(csv).toMatch(/ana@example\.com.*7\.50.*93\.75/);
+  expect(await download(page, 'Export')).toMatch(
+    /ana@example\.com.*7\.50.*93\.75/,
+  );
 });

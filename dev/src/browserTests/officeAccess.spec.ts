@@ -1,9 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
-import { openOffice } from './openOffice';
-import { useDevStack } from './useDevStack';
+import { expect } from '@playwright/test';
+import { fillEveryPage } from './fillEveryPage';
+import { press } from './gestures';
+import { test } from './officeTest';
 
-const stack = useDevStack();
 const paths = [
   '',
   'shifts',
@@ -17,27 +17,38 @@ const paths = [
   'customise',
 ];
 
-/** Runs a check on the page under each of its tabs, and gathers what it finds. */
-async function findUnderEachTab(page, path, check) {
-  async function settle() {
-    await page.getByRole('heading', { level: 1 }).waitFor();
-    await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
-  }
-  await openOffice(page, stack, path);
-  await settle();
+const dialogs = [
+  ['shifts', 'Add shifts'],
+  ['shifts', 'Assign'],
+  ['staff', 'Invite a worker'],
+  ['staff', 'Import'],
+  ['approvals?tab=bank', 'Ana Silva'],
+  ['sites', 'Add a site'],
+  ['news', 'Write news'],
+  ['reports', 'New form'],
+];
 
+test.beforeEach(({ agency, worker }) => fillEveryPage(agency, worker));
+
+const untilLoaded = page =>
+  expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
+
+/** Runs a check on the page under each of its tabs, and gathers what it finds. */
+async function findUnderEachTab(page, check) {
   const found = await check(page);
   for (const tab of (await page.getByRole('tab').all()).slice(1)) {
     await tab.click();
     await expect(tab).toHaveAttribute('aria-selected', 'true');
-    await settle();
     found.push(...(await check(page)));
   }
   return found;
 }
 
 async function seriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  await untilLoaded(page);
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
@@ -45,33 +56,60 @@ async function seriousViolations(page) {
 
 /** Tabs and radio buttons are left out: arrow keys move among those. */
 async function controlsThatTabMisses(page) {
-  const controls = page.locator(
-    ':is(a, button, input, textarea):not(:disabled, [role=tab], [type=radio], [aria-hidden=true], [data-reached]):visible',
+  await untilLoaded(page);
+  const unreached = page.locator(
+    ':is(a, button, input, select, textarea):not(:disabled, [role=tab], [type=radio], [aria-hidden=true], [data-reached]):visible',
   );
   await page.evaluate(() =>
     addEventListener('focusin', ({ target }) =>
       target.setAttribute('data-reached', ''),
     ),
   );
-  const presses =
-    (await page.locator('a, button, input, textarea, [tabindex]').count()) + 1;
-  for (let press = 0; press < presses; press++)
-    await page.keyboard.press('Tab');
-  return controls.evaluateAll(missed =>
+  const stops = await page
+    .locator('a, button, input, select, textarea, [tabindex]')
+    .count();
+  for (let stop = 0; stop <= stops; stop++) await page.keyboard.press('Tab');
+  return unreached.evaluateAll(missed =>
     missed.map(control => control.outerHTML),
   );
 }
 
 for (const path of paths) {
-  test(`axe finds nothing serious at /office/${path}`, async ({ page }) => {
-    expect(await findUnderEachTab(page, path, seriousViolations)).toEqual([]);
+  test(`axe finds nothing serious at /office/${path}`, async ({
+    page,
+    openOffice,
+  }) => {
+    await openOffice(path);
+    expect(await findUnderEachTab(page, seriousViolations)).toEqual([]);
   });
 
   test(`the keyboard reaches every control at /office/${path}`, async ({
     page,
+    openOffice,
   }) => {
-    expect(await findUnderEachTab(page, path, controlsThatTabMisses)).toEqual(
-      [],
-    );
+    await openOffice(path);
+    expect(await findUnderEachTab(page, controlsThatTabMisses)).toEqual([]);
   });
 }
+
+for (const [path, button] of dialogs) {
+  test(`axe finds nothing serious in the dialog behind “${button}”`, async ({
+    page,
+    openOffice,
+  }) => {
+    await openOffice(path);
+    await press(page, button);
+    expect(await seriousViolations(page)).toEqual([]);
+  });
+}
+
+test('Escape closes only the upper of two dialogs', async ({
+  page,
+  openOffice,
+}) => {
+  await openOffice('approvals?tab=documents');
+  await press(page, 'Ana Silva');
+  await press(page, 'Show number');
+  await page.getByRole('dialog').last().press('Escape');
+  await expect(page.getByRole('dialog')).toHaveAccessibleName('Ana Silva');
+});

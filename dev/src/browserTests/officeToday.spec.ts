@@ -1,25 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
-import { testLogins } from '../testLogins';
-import { clientOf, openOffice } from './openOffice';
-import { useDevStack } from './useDevStack';
-
-const stack = useDevStack();
+import { expect } from '@playwright/test';
+import { aCheckIn, aShift, aWorker } from '../testing/builders';
+import { fillIn, press, submitDialog } from './gestures';
+import { test } from './officeTest';
 
 /** Resolves to the banner, once it shows the call. */
-async function callForHelp(page) {
-  const worker = await clientOf(stack, testLogins.employee);
+async function callForHelp(page, worker) {
   await worker.post(`/welfare/${randomUUID()}/respond`, { response: 'help' });
   const banner = page.getByRole('region', { name: 'Open safety alerts' });
   await banner.waitFor();
   return banner;
-}
-
-async function pressWithNote(page, name) {
-  await page.getByRole('button', { name }).click();
-  await page.getByLabel('Note').fill('Spoke to them');
-  await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
 /** Keeps `window.playing` at the number of waves that are sounding. */
@@ -36,28 +27,64 @@ function countWaves() {
 
 test('an alert shows by itself on another page, with the worker’s number', async ({
   page,
+  agency,
+  openOffice,
 }) => {
-  await openOffice(page, stack, 'sites');
-  await page.getByRole('heading', { name: 'Sites' }).waitFor();
-  await expect(await callForHelp(page)).toContainText(
-    /Amara Okafor needs help.*\+44 7700 900101/,
+  const worker = await aWorker(agency, { phone: '+44 7700 900101' });
+  await openOffice('sites');
+  await expect(await callForHelp(page, worker)).toContainText(
+    /Ana Silva needs help.*\+44 7700 900101/,
   );
 });
 
-test('an alert sounds until it is acknowledged', async ({ page }) => {
+test('an alert is in sight at the foot of a long page', async ({
+  page,
+  worker,
+  openOffice,
+}) => {
+  await openOffice('customise?tab=labels');
+  await page.getByRole('row').last().scrollIntoViewIfNeeded();
+  await expect(await callForHelp(page, worker)).toBeInViewport({ ratio: 1 });
+});
+
+test('an alert is acknowledged over a half-filled form, which is kept', async ({
+  page,
+  worker,
+  openOffice,
+}) => {
+  await openOffice('shifts');
+  await press(page, 'Add shifts');
+  await fillIn(page, { Role: 'Cook' });
+  const banner = await callForHelp(page, worker);
+
+  await press(banner, /^Acknowledge/);
+  await fillIn(page.getByRole('dialog').last(), { Note: 'Spoke to her' });
+  await press(page, 'Acknowledge');
+
+  await expect(banner).toBeHidden();
+  await expect(page.getByLabel('Role')).toHaveValue('Cook');
+});
+
+test('an alert sounds until it is acknowledged', async ({
+  page,
+  worker,
+  openOffice,
+}) => {
   const isSounding = () => page.evaluate(() => window.playing > 0);
   await page.addInitScript(countWaves);
-  await openOffice(page, stack, '');
-  await callForHelp(page);
+  await openOffice('');
+  const banner = await callForHelp(page, worker);
   await expect.poll(isSounding).toBe(true);
 
-  await pressWithNote(page, 'Acknowledge');
+  await press(banner, /^Acknowledge/);
+  await submitDialog(page, { Note: 'Spoke to her' }, 'Acknowledge');
 
   await expect.poll(isSounding).toBe(false);
 });
 
 test('the page says that it can’t sound alerts, until it is clicked', async ({
   page,
+  openOffice,
 }) => {
   // The browser takes Playwright's own scripts for a click.
   await page.addInitScript(() => {
@@ -68,31 +95,67 @@ test('the page says that it can’t sound alerts, until it is clicked', async ({
       }
     };
   });
-  await openOffice(page, stack, '');
+  await openOffice('');
   const warning = page.getByText('won’t sound alerts');
   await expect(warning).toBeVisible();
   await page.getByRole('heading', { name: 'Today' }).click();
   await expect(warning).toBeHidden();
 });
 
-test('axe finds no fault in Today with an alert open', async ({ page }) => {
-  await openOffice(page, stack, '');
-  await callForHelp(page);
+test('the page says when its live connection is down', async ({
+  page,
+  openOffice,
+}) => {
+  await page.routeWebSocket(/socket\.io/, socket => socket.close());
+  await openOffice('');
+  await expect(page.getByText('The live connection is down')).toBeVisible();
+});
+
+test('axe finds no fault in Today with an alert open', async ({
+  page,
+  worker,
+  openOffice,
+}) => {
+  await openOffice('');
+  await callForHelp(page, worker);
   const { violations } = await new AxeBuilder({ page }).analyze();
   expect(violations).toEqual([]);
 });
 
 test('Today warns of lone shifts with no emergency number', async ({
   page,
+  agency,
+  worker,
+  openOffice,
 }) => {
-  const coordinator = await clientOf(stack, testLogins.coordinator);
-  await coordinator.patch('/admin/config', { emergencyNumber: null });
-  await openOffice(page, stack, '');
+  await aShift(agency, { assigneeId: worker.id, loneWorker: true });
+  await openOffice('');
   await expect(page.getByText('no emergency number')).toBeVisible();
 });
 
-test('a coordinator can check a worker out', async ({ page }) => {
-  await openOffice(page, stack, '');
-  await pressWithNote(page, 'Check out');
+test('an unfilled shift is assigned from Today', async ({
+  page,
+  agency,
+  openOffice,
+}) => {
+  await aWorker(agency);
+  await aShift(agency);
+  await openOffice('?tab=unfilled');
+  await press(page, 'Assign');
+  await press(page, 'Assign Ana Silva');
+  await expect(page.getByText('No shift in the next 24 hours')).toBeVisible();
+});
+
+test('a coordinator can check a worker out', async ({
+  page,
+  agency,
+  worker,
+  openOffice,
+}) => {
+  const shift = await aShift(agency, { assigneeId: worker.id });
+  await worker.post('/attendance', aCheckIn(shift));
+  await openOffice('');
+  await press(page, 'Check out Ana Silva');
+  await submitDialog(page, { Note: 'Her phone is flat' }, 'Check out');
   await expect(page.getByText('Nobody is checked in.')).toBeVisible();
 });

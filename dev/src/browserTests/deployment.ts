@@ -3,7 +3,6 @@ import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { test } from '@playwright/test';
 import { createDatabase, databaseUrl, dropDatabase } from '../databases';
 import { devEnvironment, projectRoot } from '../environment';
 import { startMailbox, type ReceivedMail } from '../mailbox';
@@ -12,7 +11,8 @@ import { eventually } from '../testing/eventually';
 import { startCommand } from '../testing/processes';
 import { nameTestDatabase } from '../testing/testDatabaseName';
 
-async function deploy(coordinatorEmail: string) {
+/** A new agency on an empty database, set up with an operator's own commands. */
+export async function deploy(coordinatorEmail: string) {
   const mails: ReceivedMail[] = [];
   const mailbox = await startMailbox(mail => mails.push(mail));
   const database = nameTestDatabase();
@@ -32,7 +32,6 @@ async function deploy(coordinatorEmail: string) {
       cwd: projectRoot,
       env: { ...process.env, ...env },
     });
-  await npmRun('build');
   await npmRun('migrate');
   await npmRun(
     'create-agency',
@@ -62,14 +61,4 @@ async function deploy(coordinatorEmail: string) {
       await rm(env.FILES_DIR, { recursive: true });
     },
   };
-}
-
-/** A new agency on an empty database, set up with an operator's own commands. */
-export function useDeployment(coordinatorEmail: string) {
-  const deployment = {} as Awaited<ReturnType<typeof deploy>>;
-  test.beforeAll(async () =>
-    Object.assign(deployment, await deploy(coordinatorEmail)),
-  );
-  test.afterAll(() => deployment.remove());
-  return deployment;
 }

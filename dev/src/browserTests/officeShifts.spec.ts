@@ -1,0 +1,24 @@
+import { expect } from '@playwright/test';
+import { aSite } from '../testing/builders';
+import { press, submitDialog } from './gestures';
+import { test } from './officeTest';
+
+test('a weekly series has a shift for each person on each day', async ({
+  page,
+  agency,
+  openOffice,
+}) => {
+  await aSite(agency);
+  await openOffice('shifts');
+  await press(page, 'Add shifts');
+  await page.getByLabel(/^Site/).selectOption('Harbour House');
+  await page.getByLabel('Repeat').selectOption('Weekly');
+  await page.getByLabel('Tue').check();
+  await page.getByLabel('Thu').check();
+  await submitDialog(
+    page,
+    { Role: 'Cook', Rate: '12,50', People: '3', Until: '2027-03-14' },
+    'Add',
+  );
+  await expect(page.getByText('Shifts added: 12.')).toBeVisible();
+});
