@@ -66,7 +66,7 @@ export async function fillEveryPage(agency: TestAgency, worker: Client) {
   await anExpense(worker, { receiptFileId: photo.id });
   await aDocument(worker);
   await aBankChange(worker);
-  await anItem(worker, { expiresOn: '2027-03-10' });
+  await anItem(worker, { validTo: '2027-03-10' });
   await aReport(worker, await aReportForm(agency));
   await aMessage(worker, (await latestConversationOf(worker)).id, 'Hello');
   await recordFrom(

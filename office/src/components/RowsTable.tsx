@@ -53,7 +53,7 @@ export function RowsTable<Row extends { id: string }>({
                     <Group
                       gap="xs"
                       justify="flex-end"
-                      miw={{ lg: 'max-content' }}
+                      miw={{ sm: 'max-content' }}
                     >
                       {actions(row)}
                     </Group>

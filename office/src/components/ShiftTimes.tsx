@@ -1,6 +1,6 @@
 import { Box } from '@mantine/core';
-import type { ShiftOutline } from './ShiftLines';
 import { useFormat } from '../hooks/useAgency';
+import type { ShiftOutline } from './ShiftLines';
 import { TwoLines } from './TwoLines';
 
 /** A shift's day, over its hours. */

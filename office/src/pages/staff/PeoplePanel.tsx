@@ -104,7 +104,9 @@ export function PeoplePanel({ role }: { role: User['role'] }) {
           ),
           Contact: person => (
             <TwoLines
-              main={person.email}
+              main={
+                <span style={{ overflowWrap: 'anywhere' }}>{person.email}</span>
+              }
               detail={person.phone ?? 'No phone number'}
             />
           ),

@@ -5,6 +5,8 @@ import { PhoneOff } from 'react-feather';
 import { Link } from 'react-router';
 import { useAgency } from '../../hooks/useAgency';
 
+const MOST_NAMES_SHOWN = 5;
+
 type GapProps = { problem: string; remedy: string; page: string };
 
 function Gap({ problem, remedy, page }: GapProps) {
@@ -18,10 +20,15 @@ function Gap({ problem, remedy, page }: GapProps) {
   );
 }
 
+function firstFew(names: string[]) {
+  const shown = names.slice(0, MOST_NAMES_SHOWN).join(', ');
+  return names.length > MOST_NAMES_SHOWN ? `${shown} and more` : shown;
+}
+
 /** What would stop a lone worker and the office from ringing each other. */
 export function SafetyGaps({ today }: { today: Today }) {
   const { emergencyNumber } = useAgency().config;
-  const unreachable = today.loneWorkersWithoutPhone.map(fullName).join(', ');
+  const unreachable = firstFew(today.loneWorkersWithoutPhone.map(fullName));
   return (
     <>
       {today.hasLoneShifts && !emergencyNumber && (

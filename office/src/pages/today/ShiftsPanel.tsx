@@ -2,6 +2,7 @@ import { Badge, Group, Text } from '@mantine/core';
 import type { TodayShift, TodayView } from '@rotalight/core/attendance/today';
 import { fullName } from '@rotalight/core/staff/user';
 import { SECOND_MS } from '@rotalight/core/time/dates';
+import { DialogButton } from '../../components/DialogButton';
 import { NoteButton } from '../../components/NoteButton';
 import { PagedTable } from '../../components/PagedTable';
 import type { TableLayout } from '../../components/RowsTable';
@@ -11,7 +12,6 @@ import { useFormat } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
 import { useList } from '../../hooks/useQueries';
 import { api } from '../../services/api';
-import { DialogButton } from '../../components/DialogButton';
 import { AssignDialog } from '../shifts/AssignDialog';
 import { WelfareBadge } from './WelfareBadge';
 
