@@ -1,3 +1,0 @@
-import { NotificationsScreen } from './NotificationsScreen';
-
-export const notificationScreens = { Notifications: NotificationsScreen };

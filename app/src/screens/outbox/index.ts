@@ -1,3 +1,0 @@
-import { OutboxScreen } from './OutboxScreen';
-
-export const outboxScreens = { Outbox: OutboxScreen };

@@ -1,4 +1,0 @@
-import { ReleaseScreen } from './ReleaseScreen';
-import { ShiftScreen } from './ShiftScreen';
-
-export const shiftScreens = { Shift: ShiftScreen, Release: ReleaseScreen };

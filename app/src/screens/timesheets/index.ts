@@ -1,7 +1,0 @@
-import { TimesheetScreen } from './TimesheetScreen';
-import { TimesheetsScreen } from './TimesheetsScreen';
-
-export const timesheetScreens = {
-  Timesheets: TimesheetsScreen,
-  Timesheet: TimesheetScreen,
-};
