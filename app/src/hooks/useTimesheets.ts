@@ -18,7 +18,6 @@ import { useWrites } from './useOutbox';
 import { usePagedQuery } from './usePagedQuery';
 import { useMyShifts, useShift } from './useShifts';
 
-/** The menu's count uses this, so it is cached before any form is opened. */
 export function useTimesheets() {
   const { api } = useAccount();
   const now = useNow();

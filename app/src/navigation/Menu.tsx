@@ -37,9 +37,7 @@ export function Menu({ onLeave }: { onLeave: () => void }) {
         <Column role="menu" aria-label={t('menu')} style={styles.entries}>
           <Column style={styles.entries}>
             {visibleMenu(agency.config).map(item => {
-              const destination = destinations[item];
-              if (!destination) return null;
-              const { icon, label, count, open } = destination;
+              const { icon, label, count, open } = destinations[item];
               return (
                 <MenuRow
                   key={item}

@@ -18,9 +18,12 @@ export function TabBar({ state, insets }: BottomTabBarProps) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
-        const destination = destinations[route.name as keyof TabParams];
-        if (!destination) return null;
-        const { icon, label, count = 0, open } = destination;
+        const {
+          icon,
+          label,
+          count = 0,
+          open,
+        } = destinations[route.name as keyof TabParams];
         const isCurrent = index === state.index;
         const color = isCurrent ? colors.primaryDark : colors.muted;
         return (

@@ -5,13 +5,10 @@ import { AccountContext } from '../../hooks/useAccount';
 import { useDevice } from '../../hooks/useServices';
 import { AppNavigation } from '../../navigation/AppNavigation';
 import type { Account } from '../../services/account';
-import { LiveUpdates } from '../notifications/LiveUpdates';
-import { UnsentReminder } from '../outbox/UnsentReminder';
-import { ProfileSync } from '../profile/ProfileSync';
 import { HelpButton } from '../safety/HelpButton';
 import { SafetyLayer } from '../safety/SafetyLayer';
-import { AvailabilitySync } from '../schedule/AvailabilitySync';
 import { AgencyProvider } from './AgencyProvider';
+import { BackgroundWork } from './BackgroundWork';
 import { CrashBoundary } from './CrashBoundary';
 import { DialogHost } from './DialogHost';
 
@@ -34,11 +31,9 @@ export function SignedInApp({
                 crashReporter={crashReporter}
                 lifeline={<HelpButton />}
               >
-                <AppNavigation />
-                <LiveUpdates />
-                <UnsentReminder />
-                <ProfileSync />
-                <AvailabilitySync />
+                <BackgroundWork>
+                  <AppNavigation />
+                </BackgroundWork>
               </CrashBoundary>
             </DialogHost>
           </SafetyLayer>

@@ -1,16 +1,11 @@
 import type { ShiftDetail } from '@rotalight/core/shifts/schemas';
-import { StyleSheet } from 'react-native';
 import { CurrentShiftCard } from '../../components/attendance/CurrentShiftCard';
-import { UnreadMessagesTile } from '../../components/chat/UnreadMessagesTile';
 import { ComingUp } from '../../components/home/ComingUp';
 import { NoShifts } from '../../components/home/NoShifts';
-import { UnreadNewsTile } from '../../components/news/UnreadNewsTile';
-import { ExpiringDocumentsTile } from '../../components/profile/ExpiringDocumentsTile';
+import { Tiles } from '../../components/home/Tiles';
 import { PasskeyOffer } from '../../components/profile/PasskeyOffer';
 import { SafetyBanners } from '../../components/safety/SafetyBanners';
 import { Screen } from '../../components/shell/Screen';
-import { UnsignedTimesheetsTile } from '../../components/timesheets/UnsignedTimesheetsTile';
-import { Row } from '../../components/ui/layout';
 import { Loaded } from '../../components/ui/Loaded';
 import { Logo } from '../../components/ui/Logo';
 import { Scroll } from '../../components/ui/Scroll';
@@ -33,12 +28,7 @@ function Today({ shifts }: { shifts: ShiftDetail[] }) {
     <Scroll onRefresh={() => queryClient.invalidateQueries()}>
       <SafetyBanners />
       {current ? <CurrentShiftCard shift={current} /> : <NoShifts />}
-      <Row gap="sm" wraps style={styles.tiles}>
-        <UnreadMessagesTile />
-        <UnreadNewsTile />
-        <UnsignedTimesheetsTile />
-        <ExpiringDocumentsTile />
-      </Row>
+      <Tiles />
       <PasskeyOffer />
       <ComingUp shifts={upcoming.filter(shift => shift !== current)} />
     </Scroll>
@@ -54,7 +44,3 @@ export function HomeScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { alignItems: 'stretch' },
-});

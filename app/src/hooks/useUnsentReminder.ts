@@ -1,21 +1,19 @@
 import { addMinutes } from '@rotalight/core/time/dates';
-import { useEffect, useState } from 'react';
-import { useLabels } from '../../hooks/useLabels';
-import { useOutboxByState } from '../../hooks/useOutbox';
-import { useDevice } from '../../hooks/useServices';
+import { useEffect } from 'react';
+import { useIsInFront } from './useIsInFront';
+import { useLabels } from './useLabels';
+import { useOutboxByState } from './useOutbox';
+import { useDevice } from './useServices';
 
 const REMINDER_ID = 'unsent';
 const REMIND_AFTER_MIN = 10;
 
 /** The outbox sends only while the app runs, so this asks the worker back. */
-export function UnsentReminder() {
+export function useUnsentReminder() {
   const t = useLabels();
   const { system, notifications, crashReporter } = useDevice();
   const unsent = useOutboxByState().waiting.length;
-  const [isInFront, setIsInFront] = useState(true);
-  useEffect(() => system.watchForeground(setIsInFront), [system]);
-
-  const leftUnsent = isInFront ? 0 : unsent;
+  const leftUnsent = useIsInFront() ? 0 : unsent;
   useEffect(() => {
     if (leftUnsent === 0) {
       notifications.cancel([REMINDER_ID]).catch(crashReporter.report);
@@ -32,6 +30,4 @@ export function UnsentReminder() {
       .schedule(reminder, addMinutes(system.now(), REMIND_AFTER_MIN))
       .catch(crashReporter.report);
   }, [leftUnsent, t, system, notifications, crashReporter]);
-
-  return null;
 }

@@ -1,0 +1,18 @@
+import { userSchema } from '@rotalight/core/staff/user';
+import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
+import { useAccount } from './useAccount';
+import { useProfile } from './useProfile';
+import { useServices } from './useServices';
+
+/** Keeps the signed-in user's name and terms in step with their profile. */
+export function useUserFromProfile() {
+  const { session } = useServices();
+  const { user } = useAccount();
+  const profile = useProfile().data;
+
+  useEffect(() => {
+    const latest = userSchema.safeParse(profile).data;
+    if (latest && !shallowEqual(latest, user)) void session.changeUser(latest);
+  }, [profile, user, session]);
+}
