@@ -2,6 +2,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useAgency';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLabels } from '../../hooks/useLabels';
+import { useWriteOrigin } from '../../hooks/useWriteOrigin';
 import { writeKinds, type Write } from '../../services/outbox/writeKinds';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -10,7 +11,6 @@ import { Column, Row } from '../ui/layout';
 import { Summary } from '../ui/Summary';
 import { Text } from '../ui/Text';
 import { RefusalNotice } from './RefusalNotice';
-import { useWriteOrigin } from './useWriteOrigin';
 import { WritePill } from './WritePill';
 
 export function WriteCard({ write }: { write: Write }) {

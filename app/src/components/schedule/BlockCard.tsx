@@ -3,15 +3,15 @@ import Check from 'react-native-feather/icons/Check';
 import MoreHorizontal from 'react-native-feather/icons/MoreHorizontal';
 import Slash from 'react-native-feather/icons/Slash';
 import { useFormat } from '../../hooks/useAgency';
+import { useBlockMenu } from '../../hooks/useBlockMenu';
 import { useLabels } from '../../hooks/useLabels';
 import { colors } from '../../styles/tokens';
+import { wordDates, wordHours, wordRepeat } from '../../utils/scheduleWording';
 import { Card } from '../ui/Card';
 import { Glyph } from '../ui/Glyph';
 import { IconTile } from '../ui/IconTile';
 import { Summary } from '../ui/Summary';
 import { Text } from '../ui/Text';
-import { useBlockMenu } from './useBlockMenu';
-import { wordDates, wordHours, wordRepeat } from './wording';
 
 const tiles = {
   available: { icon: Check, tone: 'green' },

@@ -1,9 +1,9 @@
+import { weekOf } from '@rotalight/core/time/week';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useAgency';
 import { useToday } from '../../hooks/useToday';
 import {
   monthOf,
-  weekOf,
   weeksOfMonth,
   type CalendarView,
 } from '../../services/schedule/calendar';

@@ -1,3 +1,4 @@
+import { weekOf } from '@rotalight/core/time/week';
 import { StyleSheet } from 'react-native';
 import ChevronLeft from 'react-native-feather/icons/ChevronLeft';
 import ChevronRight from 'react-native-feather/icons/ChevronRight';
@@ -7,14 +8,13 @@ import { useToday } from '../../hooks/useToday';
 import {
   monthOf,
   turnPage,
-  weekOf,
   type CalendarView,
 } from '../../services/schedule/calendar';
+import { wordDates } from '../../utils/scheduleWording';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { wordDates } from './wording';
 
 type Props = {
   view: CalendarView;

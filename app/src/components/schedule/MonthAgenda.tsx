@@ -1,5 +1,5 @@
+import { weekOf } from '@rotalight/core/time/week';
 import { useLabels } from '../../hooks/useLabels';
-import { weekOf } from '../../services/schedule/calendar';
 import type { Planner } from '../../services/schedule/dayPlan';
 import { ShiftCard } from '../shifts/ShiftCard';
 import { Column } from '../ui/layout';

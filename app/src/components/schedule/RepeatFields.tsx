@@ -2,11 +2,11 @@ import { useWatch } from 'react-hook-form';
 import Repeat from 'react-native-feather/icons/Repeat';
 import { useLabels } from '../../hooks/useLabels';
 import { offersWeekdays } from '../../services/schedule/blockForm';
+import { wordRhythm } from '../../utils/scheduleWording';
 import { ChoiceField } from '../ui/ChoiceField';
 import { DateField } from '../ui/DateField';
 import type { BlockForm } from './BlockForm';
 import { WeekdaysField } from './WeekdaysField';
-import { wordRhythm } from './wording';
 
 const usualRhythms = [
   '',

@@ -1,8 +1,8 @@
+import { weekOf } from '@rotalight/core/time/week';
 import Calendar from 'react-native-feather/icons/Calendar';
 import { useIsModuleOn } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
 import { openTab } from '../../navigation/openTab';
-import { weekOf } from '../../services/schedule/calendar';
 import { hasPlans, type Planner } from '../../services/schedule/dayPlan';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

@@ -9,10 +9,10 @@ import {
   type Planner,
 } from '../../services/schedule/dayPlan';
 import { colors, radius, space } from '../../styles/tokens';
+import { wordDates } from '../../utils/scheduleWording';
 import { wordDuration } from '../../utils/wording';
 import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { wordDates } from './wording';
 
 /** The week's paid hours and estimated pay. Draws nothing for a week off. */
 export function WeekTotal({ week, planOn }: { week: Week; planOn: Planner }) {

@@ -11,8 +11,8 @@ import {
   type Block,
 } from '@rotalight/core/availability/schemas';
 import { addDays } from '@rotalight/core/time/dates';
+import { weekOf } from '@rotalight/core/time/week';
 import { z } from 'zod';
-import { weekOf } from './calendar';
 
 /** A new block on a date, or a block to edit: whole, or on that date only. */
 export type BlockTarget = { date: string; block?: Block; isOneDay?: boolean };

@@ -1,10 +1,10 @@
 import { addDays } from '@rotalight/core/time/dates';
+import { weekOf } from '@rotalight/core/time/week';
 import { addMonths } from 'date-fns/addMonths';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
 export type CalendarView = 'month' | 'week';
@@ -17,13 +17,6 @@ function dateOf(day: Date): string {
 
 export function monthOf(date: string): string {
   return date.slice(0, 7);
-}
-
-/** From Monday to Sunday. */
-export function weekOf(date: string): Week {
-  const from = dateOf(startOfISOWeek(parseISO(date)));
-  const dates = Array.from({ length: 7 }, (_, day) => addDays(from, day));
-  return { from, to: addDays(from, 6), dates };
 }
 
 export function weeksOfMonth(date: string): Week[] {

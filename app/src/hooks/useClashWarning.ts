@@ -2,12 +2,12 @@ import { stillSkipped } from '@rotalight/core/availability/days';
 import { overlapFinder } from '@rotalight/core/availability/overlap';
 import { repeatOf } from '@rotalight/core/availability/repeat';
 import type { Block, BlockTerms } from '@rotalight/core/availability/schemas';
-import { useFormat } from '../../hooks/useAgency';
-import { useDialogs } from '../../hooks/useDialogs';
-import { useLabels } from '../../hooks/useLabels';
-import { useNow } from '../../hooks/useNow';
-import { useMyShifts } from '../../hooks/useShifts';
-import { isRunning, isUpcoming } from '../../services/shifts/shiftState';
+import { isRunning, isUpcoming } from '../services/shifts/shiftState';
+import { useFormat } from './useAgency';
+import { useDialogs } from './useDialogs';
+import { useLabels } from './useLabels';
+import { useNow } from './useNow';
+import { useMyShifts } from './useShifts';
 
 /** Warns of shifts that a block would be saved over. False if the worker backs out. */
 export function useClashWarning(edited: Block | undefined) {

@@ -3,9 +3,9 @@ import { periodOf, splitRule } from '@rotalight/core/availability/repeatRule';
 import type { Block } from '@rotalight/core/availability/schemas';
 import { spanReader } from '@rotalight/core/availability/spans';
 import type { Format } from '@rotalight/core/format/createFormat';
-import type { Translate } from '../../hooks/useLabels';
-import { weekdaysAround } from '../../services/schedule/blockForm';
-import type { Dates } from '../../services/schedule/calendar';
+import type { Translate } from '../hooks/useLabels';
+import { weekdaysAround } from '../services/schedule/blockForm';
+import type { Dates } from '../services/schedule/calendar';
 
 /** 4 Jan – 10 Jan */
 export function wordDates(format: Format, { from, to }: Dates): string {

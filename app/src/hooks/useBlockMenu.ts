@@ -4,12 +4,12 @@ import Edit2 from 'react-native-feather/icons/Edit2';
 import MinusCircle from 'react-native-feather/icons/MinusCircle';
 import Repeat from 'react-native-feather/icons/Repeat';
 import Trash2 from 'react-native-feather/icons/Trash2';
-import { useFormat } from '../../hooks/useAgency';
-import { useBlockChanges } from '../../hooks/useAvailability';
-import { useDialogs } from '../../hooks/useDialogs';
-import { useLabels } from '../../hooks/useLabels';
-import { showToast } from '../../utils/showToast';
-import { wordDates } from './wording';
+import { wordDates } from '../utils/scheduleWording';
+import { showToast } from '../utils/showToast';
+import { useFormat } from './useAgency';
+import { useBlockChanges } from './useAvailability';
+import { useDialogs } from './useDialogs';
+import { useLabels } from './useLabels';
 
 const singleActions = [
   { value: 'editBlock', icon: Edit2 },

@@ -5,10 +5,10 @@ import MapPin from 'react-native-feather/icons/MapPin';
 import MessageCircle from 'react-native-feather/icons/MessageCircle';
 import Shield from 'react-native-feather/icons/Shield';
 import ShoppingBag from 'react-native-feather/icons/ShoppingBag';
-import { useFormat } from '../../hooks/useAgency';
-import { useMyShifts } from '../../hooks/useShifts';
-import type { Write } from '../../services/outbox/writeKinds';
-import type { Icon } from '../ui/Glyph';
+import type { Icon } from '../components/ui/Glyph';
+import type { Write } from '../services/outbox/writeKinds';
+import { useFormat } from './useAgency';
+import { useMyShifts } from './useShifts';
 
 type Origin = {
   icon: Icon;
