@@ -2,6 +2,7 @@ import type { Block, NewBlock } from '@rotalight/core/availability/schemas';
 import { useQuery } from '@tanstack/react-query';
 import type { BlockTarget } from '../services/schedule/blockForm';
 import { shiftKeys } from '../services/shifts/shiftCache';
+import { showSaved } from '../services/showSaved';
 import { useAccount } from './useAccount';
 import { useIsModuleOn } from './useAgency';
 
@@ -38,7 +39,8 @@ export function useBlockChanges() {
 
   /** Shows a change at once, then fetches which shifts it has blocked or freed. */
   function show(target: BlockTarget, saved?: Block) {
-    queryClient.setQueryData<Block[]>(
+    showSaved<Block[]>(
+      queryClient,
       blocksKey,
       blocks =>
         blocks &&
@@ -46,7 +48,6 @@ export function useBlockChanges() {
           .filter(block => block.id !== saved?.id)
           .concat(saved ?? []),
     );
-    void queryClient.invalidateQueries({ queryKey: blocksKey });
     void queryClient.invalidateQueries({ queryKey: shiftKeys.all });
   }
 

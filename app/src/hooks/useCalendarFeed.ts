@@ -1,5 +1,6 @@
 import type { CalendarFeed } from '@rotalight/core/schedule/schemas';
 import { useQuery } from '@tanstack/react-query';
+import { showSaved } from '../services/showSaved';
 import { useAccount } from './useAccount';
 
 const feedKey = ['calendar'];
@@ -17,18 +18,16 @@ export function useCalendarFeed() {
 export function useFeedChanges() {
   const { api, queryClient } = useAccount();
 
-  async function show(feed: CalendarFeed) {
-    await queryClient.cancelQueries({ queryKey: feedKey });
-    queryClient.setQueryData(feedKey, feed);
-  }
+  const show = (feed: CalendarFeed) =>
+    showSaved(queryClient, feedKey, () => feed);
 
   return {
     async create() {
-      await show(await api.post<CalendarFeed>('/calendar'));
+      show(await api.post<CalendarFeed>('/calendar'));
     },
     async revoke() {
       await api.delete('/calendar');
-      await show({ url: null });
+      show({ url: null });
     },
   };
 }

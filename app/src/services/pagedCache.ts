@@ -39,3 +39,16 @@ export function changePages<Item>(
       },
   );
 }
+
+/** Puts an item at the top, in place of any that it supersedes. */
+export function putFirst<Item>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  item: Item,
+  isSuperseded: (other: Item) => boolean,
+) {
+  changePages<Item>(queryClient, queryKey, (items, isFirstPage) => {
+    const others = items.filter(other => !isSuperseded(other));
+    return isFirstPage ? [item, ...others] : others;
+  });
+}

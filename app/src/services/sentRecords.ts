@@ -1,5 +1,5 @@
 import type { Sender } from './outbox/WriteKind';
-import { changePages } from './pagedCache';
+import { putFirst } from './pagedCache';
 
 /** What a worker sends in and then reads back, newest first. It names the path too. */
 export type Collection = 'expenses' | 'reports';
@@ -20,9 +20,6 @@ export async function sendRecord(
 
   // A fetch that began before the record was stored would leave it out.
   await queryClient.cancelQueries({ queryKey });
-  changePages<typeof record>(queryClient, queryKey, (items, isFirstPage) => {
-    const others = items.filter(item => item.id !== record.id);
-    return isFirstPage ? [record, ...others] : others;
-  });
+  putFirst(queryClient, queryKey, record, other => other.id === record.id);
   void queryClient.invalidateQueries({ queryKey });
 }

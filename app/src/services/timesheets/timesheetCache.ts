@@ -3,7 +3,7 @@ import type {
   UnsignedShift,
 } from '@rotalight/core/timesheets/schemas';
 import type { QueryClient } from '@tanstack/react-query';
-import { changePages } from '../pagedCache';
+import { putFirst } from '../pagedCache';
 
 export const timesheetKeys = {
   all: ['timesheets'],
@@ -21,10 +21,12 @@ export async function cacheTimesheet(
   // A fetch that began before it was stored would bring its draft back.
   await queryClient.cancelQueries({ queryKey: timesheetKeys.all });
 
-  changePages<Timesheet>(queryClient, timesheetKeys.sent, (page, isFirst) => {
-    const others = page.filter(other => other.shiftId !== shiftId);
-    return isFirst ? [timesheet, ...others] : others;
-  });
+  putFirst(
+    queryClient,
+    timesheetKeys.sent,
+    timesheet,
+    other => other.shiftId === shiftId,
+  );
   queryClient.setQueryData<UnsignedShift[]>(timesheetKeys.unsigned, list =>
     list?.filter(({ shift }) => shift.id !== shiftId),
   );
