@@ -3,6 +3,7 @@ import type { Device } from '../device/types';
 import type { Store } from '../store/store';
 import { createApi } from './api';
 import { openCache } from './cache';
+import { removeClaimedDrafts } from './expenses/draftDisk';
 import { createReadReceipts } from './notifications/readReceipts';
 import { openOutbox } from './outbox/outbox';
 import { keepCacheLive } from './push/keepCacheLive';
@@ -48,6 +49,10 @@ export async function openAccount(
     socket,
     cache,
   });
+
+  removeClaimedDrafts(device, userId, store.getState().outbox).catch(
+    device.crashReporter.report,
+  );
 
   /** Sends what is waiting and fetches what may have changed. */
   function catchUp() {

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import AlertCircle from 'react-native-feather/icons/AlertCircle';
 import { useAccount } from '../../hooks/useAccount';
-import { useSendMessage } from '../../hooks/useChat';
 import { useLabels } from '../../hooks/useLabels';
 import { useDevice } from '../../hooks/useServices';
 import { reopenAttachment } from '../../services/files/attachments';
@@ -18,14 +17,11 @@ export function UnsentBubble({ write }: { write: Write<'message'> }) {
   const t = useLabels();
   const { files } = useDevice();
   const { outbox } = useAccount();
-  const { conversationId, body } = write.body;
-  const send = useSendMessage(conversationId);
+  const { id, body } = write.body;
   const [photo] = write.attachments.map(kept => reopenAttachment(files, kept));
 
-  async function sendAgain() {
-    await send(body, photo);
-    await outbox.discard(write);
-  }
+  const sendAgain = () =>
+    outbox.add('message', write.body, photo && [photo], id);
 
   return (
     <>

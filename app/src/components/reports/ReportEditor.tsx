@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useAccount } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLabels } from '../../hooks/useLabels';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useDevice } from '../../hooks/useServices';
 import { reopenAttachment } from '../../services/files/attachments';
 import type { Write } from '../../services/outbox/writeKinds';
@@ -32,6 +33,7 @@ export function ReportEditor({ design, shiftId, refused }: Props) {
   const t = useLabels();
   const { outbox } = useAccount();
   const { files } = useDevice();
+  const id = useRecordId(refused?.body.id);
   const blanks = Object.fromEntries(design.fields.map(({ key }) => [key, '']));
   const form = useForm({
     resolver: zodResolver(filledFormSchema(design.fields)),
@@ -47,8 +49,7 @@ export function ReportEditor({ design, shiftId, refused }: Props) {
   async function submit({ attachments, ...filled }: CheckedReport) {
     const fileIds = attachments.map(file => file.id);
     const report = { ...filled, formId: design.id, form: design, fileIds };
-    await outbox.add('report', report, attachments);
-    if (refused) await outbox.discard(refused);
+    await outbox.add('report', report, attachments, id);
     leaveSaved();
   }
 

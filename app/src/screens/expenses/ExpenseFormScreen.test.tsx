@@ -173,6 +173,14 @@ test('a mended claim takes the place of the refused one', async () => {
   expect(await storedClaims()).toMatchObject([{ category: 'Fares' }]);
 });
 
+test('a mended claim leaves no copy of its receipt behind', async () => {
+  const { phone } = await aRefusedClaim();
+  await tap('Category');
+  await tap('Fares');
+  await submit();
+  await waitFor(() => expect(phone.getKeptFiles()).toEqual([]));
+});
+
 test('a queued claim whose receipt has gone asks for it again', async () => {
   const { phone } = await aQueuedClaim();
   phone.network.sabotage(call => call === 'POST /files' && 'lostRequest');

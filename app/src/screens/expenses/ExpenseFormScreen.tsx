@@ -18,6 +18,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useExpenseDrafts } from '../../hooks/useExpenseDrafts';
 import { useLabels } from '../../hooks/useLabels';
 import { useWrites } from '../../hooks/useOutbox';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useDevice } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import type { ExpenseDraft } from '../../services/expenses/draftDisk';
@@ -70,6 +71,7 @@ export function ExpenseFormScreen({
   const { outbox } = useAccount();
   const { crashReporter } = useDevice();
   const { draft, writeId } = params;
+  const id = useRecordId(writeId ?? draft?.id);
   const refused = useWrites('expense').find(({ body }) => body.id === writeId);
   const form = useForm({
     resolver: zodResolver(expenseFormSchema),
@@ -79,9 +81,8 @@ export function ExpenseFormScreen({
 
   async function submit({ attachments, ...details }: CheckedExpense) {
     const claim = { ...details, receiptFileId: attachments[0].id };
-    await outbox.add('expense', claim, attachments);
-    if (refused) await outbox.discard(refused);
-    // It is queued now, and a failure on screen would invite a second claim.
+    await outbox.add('expense', claim, attachments, id);
+    // It is queued now, and the next launch clears a draft that is left.
     if (draft) await drafts.remove(draft).catch(crashReporter.report);
     leaveSaved();
   }

@@ -84,3 +84,30 @@ test('a draft that can’t be stored stays on its form', async () => {
   await screen.findByText(/storage is full/);
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12');
 });
+
+describe('a draft that is left behind by its claim', () => {
+  async function claimAndKeepDraft(phone) {
+    const { storage } = phone.device;
+    jest.spyOn(storage, 'remove').mockRejectedValueOnce(new Error('Killed.'));
+    phone.setOnline(false);
+    await tap(/Draft/);
+    await tap('Submit');
+    await screen.findByText('Queued');
+  }
+
+  test('it has gone at the next launch', async () => {
+    const { phone } = await aDraft();
+    await claimAndKeepDraft(phone);
+    phone.restart();
+    await openFromMenu('Expenses');
+    expect(await phone.device.storage.getUnder('expenseDrafts/')).toEqual({});
+  });
+
+  test('it can’t be claimed a second time', async () => {
+    const { phone } = await aDraft();
+    await claimAndKeepDraft(phone);
+    await tap(/Draft/);
+    await tap('Submit');
+    expect(await screen.findAllByText('Queued')).toHaveLength(1);
+  });
+});

@@ -1,7 +1,9 @@
-import { today } from '@rotalight/dev/testing/builders';
+import { attach } from '@rotalight/dev/testing/attachments';
+import { anAgency, aWorker, today } from '@rotalight/dev/testing/builders';
 import { anOpenExpenseForm } from '@rotalight/dev/testing/expenseForm';
 import { openFromMenu, tap, typeInto } from '@rotalight/dev/testing/gestures';
 import { aPhoneOf } from '@rotalight/dev/testing/phone';
+import { aReportForm } from '@rotalight/dev/testing/reports';
 import { aPastShift, reject, signFor } from '@rotalight/dev/testing/timesheets';
 import { useServerProcess } from '@rotalight/dev/testing/useServerProcess';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -92,6 +94,25 @@ describe('a refused write', () => {
     await tap('Open');
 
     expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('25.40');
+  });
+
+  test('a report leads back to its form, filled in', async () => {
+    const agency = await anAgency(server);
+    await aReportForm(agency);
+    const phone = await aPhoneOf(server, await aWorker(agency));
+    await openFromMenu('Reports');
+    await tap('Incident');
+    await typeInto('What happened?', 'A leak');
+    await attach(phone);
+    phone.network.failOnce('POST /files', 413);
+    await tap('Submit report');
+    await screen.findByText('Not accepted');
+    await tap('1 could not be sent. See why.');
+    await tap('Open');
+
+    expect(await screen.findByLabelText('What happened?')).toHaveDisplayValue(
+      'A leak',
+    );
   });
 });
 

@@ -9,12 +9,10 @@ import {
   itemDetailsSchema,
   type ProfileItem,
 } from '@rotalight/core/profile/schemas';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import BarChart from 'react-native-feather/icons/BarChart';
 import Trash2 from 'react-native-feather/icons/Trash2';
 import Users from 'react-native-feather/icons/Users';
-import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
 import {
   AttachmentsField,
@@ -32,6 +30,7 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLabels } from '../../hooks/useLabels';
 import { useProfileChanges } from '../../hooks/useProfile';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useDevice } from '../../hooks/useServices';
 import { uploadNow } from '../../services/files/attachments';
 import { colors } from '../../styles/tokens';
@@ -54,7 +53,7 @@ export function ProfileItemFormScreen({
   const { api } = useAccount();
   const { files } = useDevice();
   const { saveItem, removeItem } = useProfileChanges();
-  const [itemId] = useState(() => item?.id ?? uuid());
+  const itemId = useRecordId(item?.id);
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {

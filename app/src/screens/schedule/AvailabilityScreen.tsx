@@ -4,10 +4,8 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import { blockKind } from '@rotalight/core/availability/schemas';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import WifiOff from 'react-native-feather/icons/WifiOff';
-import { v4 as uuid } from 'uuid';
 import { DatesFields } from '../../components/schedule/DatesFields';
 import { HoursFields } from '../../components/schedule/HoursFields';
 import { RepeatFields } from '../../components/schedule/RepeatFields';
@@ -20,6 +18,7 @@ import { useClashWarning } from '../../hooks/useClashWarning';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLabels } from '../../hooks/useLabels';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useDevice } from '../../hooks/useServices';
 import {
   blockFormSchema,
@@ -37,8 +36,7 @@ export function AvailabilityScreen({ route }: StaticScreenProps<BlockTarget>) {
   const { system } = useDevice();
   const changes = useBlockChanges();
   const warnOfClashes = useClashWarning(target.block);
-  // Kept across tries, so that a lost reply can't double the block.
-  const [id] = useState(() => uuid());
+  const id = useRecordId();
 
   const form = useForm({
     resolver: zodResolver(blockFormSchema),

@@ -5,6 +5,7 @@ import {
   removeAttachments,
   type KeptAttachment,
 } from '../files/attachments';
+import type { Write } from '../outbox/writeKinds';
 import { blameFullStorage } from '../problem';
 import type { TypedExpense } from './expenseForm';
 
@@ -37,7 +38,7 @@ export function draftDisk({ storage, files, system }: Device, userId: string) {
         id: replaced?.id ?? uuid(),
         savedAt: system.now().toISOString(),
         typed,
-        attachments: await keepAttachments(files, uuid(), attachments),
+        attachments: await keepAttachments(files, attachments),
       };
       try {
         await storage.set(prefix + draft.id, JSON.stringify(draft));
@@ -53,4 +54,17 @@ export function draftDisk({ storage, files, system }: Device, userId: string) {
       await removeAttachments(files, draft.attachments);
     },
   };
+}
+
+/** A claim takes its draft's id. A kill just as it is queued leaves both. */
+export async function removeClaimedDrafts(
+  device: Device,
+  userId: string,
+  writes: Write[],
+) {
+  const disk = draftDisk(device, userId);
+  for (const draft of await disk.readNewestFirst()) {
+    if (writes.some(({ body }) => body.id === draft.id))
+      await disk.remove(draft);
+  }
 }

@@ -14,9 +14,7 @@ async function aPickedFile() {
 test('when one file can’t be kept, no copy of another is left behind', async () => {
   const { files, controls, picked } = await aPickedFile();
   const gone = { ...picked, id: 'gone', uri: 'file:///gone.pdf' };
-  await expect(
-    keepAttachments(files, 'write', [picked, gone]),
-  ).rejects.toThrow();
+  await expect(keepAttachments(files, [picked, gone])).rejects.toThrow();
   expect(controls.getKeptFiles()).toEqual([]);
 });
 

@@ -14,13 +14,13 @@ export type KeptAttachment = Omit<Attachment, 'uri'> & { path: string };
 /** Keeps them all, or leaves no copy behind. */
 export async function keepAttachments(
   files: Files,
-  holderId: string,
+
   attachments: Attachment[],
 ): Promise<KeptAttachment[]> {
   const kept: KeptAttachment[] = [];
   try {
     for (const { uri, ...attachment } of attachments) {
-      const fileName = `${holderId}-${attachment.id}.${fileExtensions[attachment.mime]}`;
+      const fileName = `${uuid()}.${fileExtensions[attachment.mime]}`;
       kept.push({ ...attachment, path: await files.keep(uri, fileName) });
     }
   } catch (error) {
@@ -67,7 +67,7 @@ export async function uploadNow(
   files: Files,
   attachments: Attachment[],
 ) {
-  const kept = await keepAttachments(files, uuid(), attachments);
+  const kept = await keepAttachments(files, attachments);
   try {
     for (const each of kept) await uploadKept(api, files, each);
   } finally {

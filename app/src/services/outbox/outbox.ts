@@ -47,7 +47,7 @@ export async function openOutbox({
   store.dispatch(outboxLoaded(await disk.readAll()));
   let lastPosition = writes().at(-1)?.position ?? 0;
   let isOpen = true;
-  const uploadedIds = new Set<string>();
+  const uploadedPaths = new Set<string>();
 
   async function saveNew(write: Write) {
     try {
@@ -63,8 +63,8 @@ export async function openOutbox({
   /** On a poor signal, starting from the first file each time might never end. */
   async function uploadRest({ attachments }: Write) {
     for (const kept of attachments) {
-      if (!uploadedIds.has(kept.id)) await uploadKept(api, files, kept);
-      uploadedIds.add(kept.id);
+      if (!uploadedPaths.has(kept.path)) await uploadKept(api, files, kept);
+      uploadedPaths.add(kept.path);
     }
   }
 
@@ -112,18 +112,26 @@ export async function openOutbox({
   };
 
   return {
-    /** Stamps a write, and resolves once it and its files are on disk. */
+    /**
+     * Stamps a write, and resolves once it and its files are on disk. A form
+     * gives the same `id` at each try: it replaces a write that was refused, and
+     * adds nothing to one that waits.
+     */
     add<K extends Kind>(
       kind: K,
       fields: Omit<Write<K>['body'], keyof QueuedWrite>,
       picked: Attachment[] = [],
+      id: string = uuid(),
     ) {
       const { lane } = writeKinds[kind];
-      const stamp: QueuedWrite = { id: uuid(), at: system.now().toISOString() };
+      const stamp: QueuedWrite = { id, at: system.now().toISOString() };
       const position = ++lastPosition;
 
       return lanes[lane].inTurn(async () => {
-        const attachments = await keepAttachments(files, stamp.id, picked);
+        const earlier = writes().find(({ body }) => body.id === id);
+        if (earlier && !earlier.refusal) return stamp;
+
+        const attachments = await keepAttachments(files, picked);
         const body: QueuedWrite = { ...fields, ...stamp };
         const write = {
           format: 1,
@@ -139,6 +147,10 @@ export async function openOutbox({
 
         if (isOpen) store.dispatch(writeSaved(write));
         lanes[lane].runNow();
+        if (earlier)
+          removeAttachments(files, earlier.attachments).catch(
+            crashReporter.report,
+          );
         return stamp;
       });
     },
