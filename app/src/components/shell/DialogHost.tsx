@@ -15,12 +15,19 @@ import { MenuRow } from '../ui/MenuRow';
 import { Text } from '../ui/Text';
 
 function createDialogs(show: (dialog: ReactNode) => void): Dialogs {
+  let isAsking = false;
+
   function ask<Answer>(
     title: string,
     body: (answer: (given: Answer) => void) => ReactNode,
   ) {
     return new Promise<Answer | null>(resolve => {
+      // One that follows a slow call mustn't replace another, such as "Need help".
+      if (isAsking) return resolve(null);
+      isAsking = true;
+
       function answer(given: Answer | null) {
+        isAsking = false;
         show(null);
         resolve(given);
       }

@@ -9,7 +9,7 @@ import {
   aWatchedShift,
 } from '@rotalight/dev/testing/safety';
 import { useServerProcess } from '@rotalight/dev/testing/useServerProcess';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const server = useServerProcess();
 const RECEIVED = 'Your agency has your alert';
@@ -158,4 +158,20 @@ test('signing out warns that a call for help is unsent', async () => {
   expect(
     await screen.findByText(/call for help has not been sent/),
   ).toBeOnTheScreen();
+});
+
+test('the screen says that help was received, though the disk hangs', async () => {
+  const { phone } = await aPhoneOnLoneShift(server);
+  phone.device.storage.set = () => new Promise(() => {});
+  await askForHelp();
+  expect(await screen.findByText(RECEIVED)).toBeOnTheScreen();
+});
+
+test('another question doesn’t take the place of the one about help', async () => {
+  const lone = await aPhoneOnLoneShift(server);
+  const checkOut = screen.getByRole('button', { name: 'Check out' });
+  await tap('Need help');
+  fireEvent.press(checkOut);
+  await tap('Send the alert');
+  await expectAlert(lone);
 });

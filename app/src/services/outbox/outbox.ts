@@ -69,7 +69,7 @@ export async function openOutbox({
   }
 
   async function discard(write: Write) {
-    // Were it to stay on disk, the server would only be sent a repeat.
+    // Were it to stay on disk, it would only be shown as refused again.
     await disk.remove(write).catch(crashReporter.report);
     store.dispatch(writeRemoved(write.body.id));
   }
@@ -88,8 +88,13 @@ export async function openOutbox({
       if (isOpen) store.dispatch(writeSaved(refused));
       return;
     }
-    await cache.saved();
-    if (isOpen) await discard(write);
+    if (!isOpen) return;
+    store.dispatch(writeRemoved(write.body.id));
+    // It stays on disk until its record is there, and the lane waits for neither.
+    cache
+      .saved()
+      .then(() => disk.remove(write))
+      .catch(crashReporter.report);
   }
 
   function createLane(lane: Lane, longestWaitMs: number) {
