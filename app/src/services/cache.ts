@@ -43,18 +43,23 @@ export async function openCache(
     },
   });
 
-  const outdated: string[] = [];
-  for (const [key, json] of Object.entries(await storage.getUnder(prefix))) {
-    const { format, queryKey, data, updatedAt } = JSON.parse(
-      json,
-    ) as SavedQuery;
-    if (format === FORMAT && Date.now() - updatedAt < KEEP_MS) {
-      queryClient.setQueryData(queryKey, data, { updatedAt });
-    } else {
-      outdated.push(key);
+  async function restore() {
+    const outdated: string[] = [];
+    for (const [key, json] of Object.entries(await storage.getUnder(prefix))) {
+      const { format, queryKey, data, updatedAt } = JSON.parse(
+        json,
+      ) as SavedQuery;
+      if (format === FORMAT && Date.now() - updatedAt < KEEP_MS) {
+        queryClient.setQueryData(queryKey, data, { updatedAt });
+      } else {
+        outdated.push(key);
+      }
     }
+    inTurn(() => storage.remove(outdated)).catch(crashReporter.report);
   }
-  inTurn(() => storage.remove(outdated)).catch(crashReporter.report);
+
+  // All of it can be fetched again, so a damaged copy mustn't lock anyone out.
+  await restore().catch(crashReporter.report);
 
   const stopSaving = queryClient.getQueryCache().subscribe(event => {
     const { queryHash, meta, state } = event.query;

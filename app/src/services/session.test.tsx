@@ -62,6 +62,14 @@ test('signing out erases the cache', async () => {
   );
 });
 
+test('a cache that can’t be read leaves the worker signed in', async () => {
+  const { worker } = await anAssignedShift(server);
+  const phone = await aPhoneOf(server, worker);
+  await phone.device.storage.set(`cache/${worker.id}/damaged`, '{');
+  phone.restart();
+  expect(await screen.findByText('Receptionist')).toBeOnTheScreen();
+});
+
 test('the next user neither sees nor sends what the last one queued', async () => {
   const { agency, phone } = await queueCheckIn();
   await signOutAnyway();
