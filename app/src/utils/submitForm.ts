@@ -18,8 +18,13 @@ export function submitForm<Input extends FieldValues, Output>(
         ([name]) => form.getValues(name as Path<Input>) !== undefined,
       );
       if (onForm.length === 0) throw error;
-      for (const [name, message] of onForm)
-        form.setError(name as Path<Input>, { message });
+      onForm.forEach(([name, message], index) =>
+        form.setError(
+          name as Path<Input>,
+          { message },
+          { shouldFocus: index === 0 },
+        ),
+      );
     }
   });
 }

@@ -29,7 +29,10 @@ export function AttachmentsField<Values extends FieldValues, Output>({
 }: Props<Values, Output>) {
   const t = useLabels();
   const pick = usePickAttachment();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const attachments: FormFile[] = field.value ?? [];
 
   async function add() {
@@ -45,7 +48,7 @@ export function AttachmentsField<Values extends FieldValues, Output>({
   }
 
   return (
-    <FieldFrame label={label} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} error={fieldState.error?.message}>
       {attachments.map((file, index) => (
         <FileRow
           key={file.id}

@@ -31,9 +31,12 @@ function YesNoField({
   isOptional: boolean;
 }) {
   const t = useLabels();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <FieldFrame label={label} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} error={fieldState.error?.message}>
       <Segments
         options={yesAndNo.map(value => ({
           value,

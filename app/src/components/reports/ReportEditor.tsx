@@ -19,7 +19,6 @@ import { RefusalNotice } from '../outbox/RefusalNotice';
 import { LinkedShiftField } from '../shifts/LinkedShiftField';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
-import { FormErrorHint } from '../ui/FormErrorHint';
 import { Scroll } from '../ui/Scroll';
 import { AnswerField } from './AnswerField';
 
@@ -73,7 +72,6 @@ export function ReportEditor({ design, shiftId, refused }: Props) {
         />
       </Scroll>
       <Footer>
-        <FormErrorHint control={form.control} />
         <Button label={t('report.submit')} onPress={submitForm(form, submit)} />
       </Footer>
     </>

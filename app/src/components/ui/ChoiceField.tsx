@@ -24,7 +24,10 @@ export function ChoiceField<Values extends FieldValues, Output>({
   isOptional,
 }: Props<Values, Output>) {
   const dialogs = useDialogs();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
 
   async function choose() {
     const value = await dialogs.choose<string>({
@@ -37,6 +40,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
 
   return (
     <PickerBox
+      ref={ref}
       label={label}
       icon={icon}
       shown={options.find(option => option.value === field.value)?.label}

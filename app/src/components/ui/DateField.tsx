@@ -35,7 +35,10 @@ export function DateField<Values extends FieldValues, Output>({
   const format = useFormat();
   const today = useToday();
   const { DatePicker } = useDevice();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const value: string | undefined = field.value || undefined;
   const isDate = mode === 'date';
@@ -43,6 +46,7 @@ export function DateField<Values extends FieldValues, Output>({
   return (
     <>
       <PickerBox
+        ref={ref}
         label={label}
         icon={isDate ? Calendar : Clock}
         shown={value && isDate ? format.date(value, 'medium') : value}

@@ -1,3 +1,4 @@
+import type { RefCallBack } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import X from 'react-native-feather/icons/X';
 import type { Action } from '../../hooks/useAction';
@@ -11,6 +12,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 type Props = {
+  ref: RefCallBack;
   label: string;
   icon: Icon;
   shown: string | undefined;
@@ -22,6 +24,7 @@ type Props = {
 
 /** A field that is filled in by picking, and not by typing. */
 export function PickerBox({
+  ref,
   label,
   icon,
   shown,
@@ -32,7 +35,7 @@ export function PickerBox({
   const t = useLabels();
   const text = shown ?? t(onClear ? 'field.optional' : 'field.choose');
   return (
-    <FieldFrame label={label} error={error}>
+    <FieldFrame ref={ref} label={label} error={error}>
       <FieldBox icon={icon} isInvalid={Boolean(error)}>
         <Touchable
           aria-label={label}

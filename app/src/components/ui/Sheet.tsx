@@ -1,5 +1,8 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import X from 'react-native-feather/icons/X';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +10,7 @@ import { useLabels } from '../../hooks/useLabels';
 import { colors, radius, size, space } from '../../styles/tokens';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
+import { ScrollContent } from './ScrollContent';
 import { Text } from './Text';
 
 type Props = {
@@ -29,6 +33,7 @@ function Handle() {
 export function Sheet({ title, canSwipeAway, onClose, children }: Props) {
   const t = useLabels();
   const insets = useSafeAreaInsets();
+  const scroll = useRef<BottomSheetScrollViewMethods>(null);
 
   return (
     <View style={styles.scrim} onAccessibilityEscape={onClose}>
@@ -46,8 +51,9 @@ export function Sheet({ title, canSwipeAway, onClose, children }: Props) {
         enablePanDownToClose={canSwipeAway}
         onClose={onClose}
       >
-        <BottomSheetScrollView>
-          <View
+        <BottomSheetScrollView ref={scroll}>
+          <ScrollContent
+            scrollTo={y => scroll.current?.scrollTo({ y })}
             style={[
               styles.content,
               { paddingBottom: insets.bottom + space.lg },
@@ -64,7 +70,7 @@ export function Sheet({ title, canSwipeAway, onClose, children }: Props) {
               />
             </Row>
             {children}
-          </View>
+          </ScrollContent>
         </BottomSheetScrollView>
       </BottomSheet>
     </View>

@@ -28,7 +28,7 @@ export function TextField<Values extends FieldValues, Output>({
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <FieldFrame label={label} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={label} error={fieldState.error?.message}>
       <FieldBox
         icon={icon}
         isFocused={isFocused}
@@ -36,7 +36,6 @@ export function TextField<Values extends FieldValues, Output>({
       >
         <TextInput
           {...input}
-          ref={ref}
           aria-label={label}
           value={value ?? ''}
           onChangeText={text => {

@@ -4,6 +4,7 @@ import { anOpenExpenseForm } from '@rotalight/dev/testing/expenseForm';
 import { openFromMenu, tap, typeInto } from '@rotalight/dev/testing/gestures';
 import { useServerProcess } from '@rotalight/dev/testing/useServerProcess';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
 const server = useServerProcess();
 
@@ -57,6 +58,30 @@ test('a claim needs a receipt', async () => {
   await tap('Submit');
   expect(await screen.findByRole('alert')).toHaveTextContent(
     'Add a photo or PDF of the receipt.',
+  );
+});
+
+test('a form scrolls to a field that is wrong', async () => {
+  await anOpenExpenseForm(server);
+  jest
+    .mocked(View.prototype.measureLayout)
+    .mockImplementationOnce((_, measured) => measured(0, 508, 390, 80));
+  await tap('Submit');
+  await waitFor(() =>
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 500 }),
+  );
+});
+
+test('a form reads out the first of its errors', async () => {
+  await anOpenExpenseForm(server);
+  const announce = jest
+    .mocked(AccessibilityInfo.announceForAccessibility)
+    .mockClear();
+  await tap('Submit');
+  await waitFor(() =>
+    expect(announce).toHaveBeenLastCalledWith(
+      'Receipt: Add a photo or PDF of the receipt.',
+    ),
   );
 });
 

@@ -7,7 +7,6 @@ import { RefusalNotice } from '../../components/outbox/RefusalNotice';
 import { Screen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';
 import { Footer } from '../../components/ui/Footer';
-import { FormErrorHint } from '../../components/ui/FormErrorHint';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/layout';
 import { Scroll } from '../../components/ui/Scroll';
@@ -123,7 +122,6 @@ export function ExpenseFormScreen({
         <ExpenseFields control={form.control} />
       </Scroll>
       <Footer>
-        <FormErrorHint control={form.control} />
         <Row>
           <Column fills>
             <Button

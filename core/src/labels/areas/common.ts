@@ -42,7 +42,6 @@ export const commonLabels = {
   'error.storage_full':
     'This could not be saved, as your phone’s storage is full. Free some space and try again.',
 
-  'invalid.form': 'Some fields need your attention.',
   'invalid.required': 'Fill this in.',
   'invalid.textTooLong': 'Use 10,000 characters at most.',
   'invalid.nameTooLong': 'Use 200 characters at most.',
