@@ -15,10 +15,10 @@ export function openRecord({
     case 'expense':
       return navigationRef.navigate('Expense', { expenseId: recordId });
     case 'document':
-      return navigationRef.navigate('Documents');
+      return navigationRef.navigate('Document', { documentId: recordId });
     case 'bank':
       return navigationRef.navigate('BankDetails');
     case 'pay':
-      return navigationRef.navigate('Pay');
+      return navigationRef.navigate('PayDocument', { recordId });
   }
 }

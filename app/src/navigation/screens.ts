@@ -15,6 +15,7 @@ import { PayScreen } from '../screens/pay/PayScreen';
 import { BankDetailsScreen } from '../screens/profile/BankDetailsScreen';
 import { BankFormScreen } from '../screens/profile/BankFormScreen';
 import { DocumentFormScreen } from '../screens/profile/DocumentFormScreen';
+import { DocumentScreen } from '../screens/profile/DocumentScreen';
 import { DocumentsScreen } from '../screens/profile/DocumentsScreen';
 import { PasskeysScreen } from '../screens/profile/PasskeysScreen';
 import { PersonalDetailsScreen } from '../screens/profile/PersonalDetailsScreen';
@@ -59,6 +60,7 @@ export const screens = {
   ProfileItems: ProfileItemsScreen,
   ProfileItemForm: ProfileItemFormScreen,
   Documents: DocumentsScreen,
+  Document: DocumentScreen,
   DocumentForm: DocumentFormScreen,
   BankDetails: BankDetailsScreen,
   BankForm: BankFormScreen,

@@ -37,7 +37,9 @@ export function EarlierPayCard({ record }: { record: PayRecord }) {
     <Card>
       <Touchable
         style={styles.opener}
-        onPress={() => navigation.navigate('PayDocument', { record })}
+        onPress={() =>
+          navigation.navigate('PayDocument', { recordId: record.id })
+        }
       >
         <Row>
           <IconTile icon={FileText} />

@@ -55,7 +55,9 @@ export function LatestPayCard({ record }: { record: PayRecord }) {
           label={t(`pay.open.${record.kind}`)}
           icon={FileText}
           isSmall
-          onPress={() => navigation.navigate('PayDocument', { record })}
+          onPress={() =>
+            navigation.navigate('PayDocument', { recordId: record.id })
+          }
         />
         {record.kind === 'invoice' && (
           <PrintAndShare record={record} look="white" />

@@ -20,8 +20,9 @@ export function PrintAndShare({ record, look }: Props) {
   const downloadOptions = useDownloadOptions(file);
   const download = () => queryClient.fetchQuery(downloadOptions);
 
+  // The key stops a recycled row from showing another record's spinner.
   return (
-    <Row gap="sm">
+    <Row key={record.id} gap="sm">
       <Button
         label={t('pay.print')}
         icon={Printer}

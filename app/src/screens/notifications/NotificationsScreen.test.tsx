@@ -1,6 +1,8 @@
 import { anAgency, aShift, aWorker } from '@rotalight/dev/testing/builders';
 import { tap } from '@rotalight/dev/testing/gestures';
+import { aPayslip } from '@rotalight/dev/testing/pay';
 import { aConnectedPhoneOf } from '@rotalight/dev/testing/phone';
+import { aDocument, aVerifiedDocument } from '@rotalight/dev/testing/profile';
 import { aPastShift, reject, signFor } from '@rotalight/dev/testing/timesheets';
 import { useServerProcess } from '@rotalight/dev/testing/useServerProcess';
 import { screen } from '@testing-library/react-native';
@@ -56,4 +58,25 @@ test('a rejection is listed with its reason', async () => {
   expect(
     await screen.findByText(/Reason: The break is missing/),
   ).toBeOnTheScreen();
+});
+
+test('a notification of new pay opens that payslip', async () => {
+  const { worker } = await aPayslip(server);
+  await aConnectedPhoneOf(server, worker);
+  await tap(ONE_UNREAD);
+  await tap(/payslip/i);
+  expect(
+    await screen.findByRole('button', { name: 'Print' }),
+  ).toBeOnTheScreen();
+});
+
+test('a decision on a document opens that one alone', async () => {
+  const agency = await anAgency(server);
+  const worker = await aWorker(agency);
+  await aVerifiedDocument(agency, worker, { expiresOn: '2030-01-01' });
+  await aDocument(worker, { expiresOn: '2031-01-01' });
+  await aConnectedPhoneOf(server, worker);
+  await tap(ONE_UNREAD);
+  await tap(/verified|approved/i);
+  expect(await screen.findByText(/1 Jan 203/)).toHaveTextContent(/2030/);
 });

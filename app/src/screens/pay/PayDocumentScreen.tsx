@@ -8,13 +8,11 @@ import { Column } from '../../components/ui/layout';
 import { Loaded } from '../../components/ui/Loaded';
 import { useDownload } from '../../hooks/useFiles';
 import { useLabels } from '../../hooks/useLabels';
-import { usePayDocument } from '../../hooks/usePay';
+import { usePayDocument, usePayRecords } from '../../hooks/usePay';
+import { PayScreen } from './PayScreen';
 
-export function PayDocumentScreen({
-  route,
-}: StaticScreenProps<{ record: PayRecord }>) {
+function PayDocument({ record }: { record: PayRecord }) {
   const t = useLabels();
-  const { record } = route.params;
   const { title, file } = usePayDocument(record);
   const download = useDownload(file);
   return (
@@ -33,4 +31,14 @@ export function PayDocumentScreen({
       </Loaded>
     </Screen>
   );
+}
+
+export function PayDocumentScreen({
+  route,
+}: StaticScreenProps<{ recordId: string }>) {
+  const record = usePayRecords().data?.find(
+    ({ id }) => id === route.params.recordId,
+  );
+  // A notification's record may have been withdrawn, or be on a later page.
+  return record ? <PayDocument record={record} /> : <PayScreen />;
 }
