@@ -8,7 +8,7 @@ import { createReadReceipts } from './notifications/readReceipts';
 import { openOutbox } from './outbox/outbox';
 import { keepCacheLive } from './push/keepCacheLive';
 import type { createSocketPush } from './push/socketPush';
-import { createConnection, type createSocket } from './socket';
+import { createConnection, watchForGaps, type createSocket } from './socket';
 
 /** The two ways in which the server speaks first. */
 export type Channels = {
@@ -62,9 +62,16 @@ export async function openAccount(
     void queryClient.invalidateQueries({}, { cancelRefetch: false });
   }
 
+  /** A fetch that is under way may have been answered before the gap closed. */
+  function closeGap() {
+    void queryClient
+      .cancelQueries({ type: 'active', predicate: query => !query.isStatic() })
+      .then(catchUp);
+  }
+
   keepCacheLive(queryClient, socket, push);
-  socket.on('connect', catchUp);
   const watches = [
+    watchForGaps(socket, closeGap),
     device.system.watchForeground(isInFront => isInFront && catchUp()),
     // A socket takes most of a minute to notice a lost signal by itself.
     device.connectivity.watch(isOnline =>

@@ -11,6 +11,7 @@ import type { CrashReporter } from '../device/types';
 import { retrying } from './retrying';
 
 const LONGEST_WAIT_MS = 30 * SECOND_MS;
+const LAUNCH_GAP_WAIT_MS = 30 * SECOND_MS;
 
 export type LiveSocket = Socket<ServerEvents, ClientEvents>;
 type HandshakeError = Error & { data?: SocketError };
@@ -75,4 +76,24 @@ export function createConnection(
       socket.disconnect();
     },
   };
+}
+
+/**
+ * Tells the listener after each opening, as whatever was sent between the last
+ * fetch and then was missed. When the socket opens at its first try that gap is
+ * a moment long, so it waits until the launch is over. Returns its stop.
+ */
+export function watchForGaps(socket: LiveSocket, onGap: () => void) {
+  let waitMs = LAUNCH_GAP_WAIT_MS;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stop = () => clearTimeout(timer);
+
+  socket
+    .on('connect_error', () => (waitMs = 0))
+    .on('disconnect', () => (waitMs = 0))
+    .on('connect', () => {
+      stop();
+      timer = setTimeout(onGap, waitMs);
+    });
+  return stop;
 }

@@ -42,6 +42,8 @@ export async function aPhone(server: TestServer, channels?: Partial<Channels>) {
       controls.setTime(instant);
     },
     setOwnClock: controls.setTime,
+    launch,
+
     /** Kills the app and opens it again. Only what is on the phone's disk remains. */
     restart() {
       screen.unmount();
@@ -63,29 +65,22 @@ export async function aPhone(server: TestServer, channels?: Partial<Channels>) {
   };
 }
 
+/** Signed in, with its socket open, so that it hears whatever happens next. */
 export async function aPhoneOf(
   server: TestServer,
   worker: { email: string },
   channels?: Partial<Channels>,
 ) {
-  const phone = await aPhone(server, channels);
-  await phone.signIn(worker);
-  return phone;
-}
-
-/** Waits for the phone's socket too, so that it hears whatever happens next. */
-export async function aConnectedPhoneOf(
-  server: TestServer,
-  worker: { email: string },
-) {
   let connected: Promise<unknown> | undefined;
-  const phone = await aPhoneOf(server, worker, {
+  const phone = await aPhone(server, {
+    ...channels,
     createSocket(apiUrl) {
-      const socket = createSocket(apiUrl);
+      const socket = (channels?.createSocket ?? createSocket)(apiUrl);
       connected ??= nextEvent(socket, 'connect');
       return socket;
     },
   });
+  await phone.signIn(worker);
   await connected;
   return phone;
 }

@@ -1,6 +1,6 @@
 import { aChat, latestConversationOf } from '@rotalight/dev/testing/chat';
 import { openTab, tap } from '@rotalight/dev/testing/gestures';
-import { aConnectedPhoneOf } from '@rotalight/dev/testing/phone';
+import { aPhoneOf } from '@rotalight/dev/testing/phone';
 import { useServerProcess } from '@rotalight/dev/testing/useServerProcess';
 import { screen, waitFor, within } from '@testing-library/react-native';
 
@@ -8,7 +8,7 @@ const server = useServerProcess();
 
 async function twoUnreadMessages() {
   const chat = await aChat(server);
-  const phone = await aConnectedPhoneOf(server, chat.worker);
+  const phone = await aPhoneOf(server, chat.worker);
   await chat.agencySays('Good morning');
   await chat.agencySays('Free on Friday?');
   await screen.findByRole('tab', { name: 'Chat, 2 unread' });

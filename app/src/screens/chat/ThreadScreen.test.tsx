@@ -3,7 +3,7 @@ import { sampleFiles } from '@rotalight/dev/standIns/sampleFiles';
 import type { TestControls } from '@rotalight/dev/standIns/testDevice';
 import { aChat } from '@rotalight/dev/testing/chat';
 import { openTab, tap, typeInto } from '@rotalight/dev/testing/gestures';
-import { aConnectedPhoneOf, aPhoneOf } from '@rotalight/dev/testing/phone';
+import { aPhoneOf } from '@rotalight/dev/testing/phone';
 import { START_TIME, today } from '@rotalight/dev/testing/time';
 import { useServerProcess } from '@rotalight/dev/testing/useServerProcess';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -18,7 +18,7 @@ async function openThread() {
 
 async function anOpenThread() {
   const chat = await aChat(server);
-  const phone = await aConnectedPhoneOf(server, chat.worker);
+  const phone = await aPhoneOf(server, chat.worker);
   await openThread();
   return { ...chat, phone };
 }

@@ -1,6 +1,6 @@
 import { aChat } from '@rotalight/dev/testing/chat';
 import { openTab, tap } from '@rotalight/dev/testing/gestures';
-import { aConnectedPhoneOf } from '@rotalight/dev/testing/phone';
+import { aPhoneOf } from '@rotalight/dev/testing/phone';
 import { useServerProcess } from '@rotalight/dev/testing/useServerProcess';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
@@ -10,7 +10,7 @@ const server = useServerProcess();
 async function anOpenThreadOf(count: number) {
   const chat = await aChat(server);
   await chat.fillWith(count);
-  const phone = await aConnectedPhoneOf(server, chat.worker);
+  const phone = await aPhoneOf(server, chat.worker);
   await openTab('Chat');
   await tap(/Harbour Staffing/);
   await waitFor(() =>

@@ -1,7 +1,7 @@
 import { anAgency, aWorker } from '@rotalight/dev/testing/builders';
 import { openFromMenu, tap } from '@rotalight/dev/testing/gestures';
 import { aNewsItem } from '@rotalight/dev/testing/news';
-import { aConnectedPhoneOf } from '@rotalight/dev/testing/phone';
+import { aPhoneOf } from '@rotalight/dev/testing/phone';
 import { useServerProcess } from '@rotalight/dev/testing/useServerProcess';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
@@ -11,7 +11,7 @@ const server = useServerProcess();
 async function lookAtNews(body = 'Collect yours from the office.') {
   const agency = await anAgency(server);
   const worker = await aWorker(agency);
-  const phone = await aConnectedPhoneOf(server, worker);
+  const phone = await aPhoneOf(server, worker);
   await openFromMenu('News');
   const item = await aNewsItem(agency, { body });
   await screen.findByText('1 unread');

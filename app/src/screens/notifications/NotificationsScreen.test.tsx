@@ -1,7 +1,7 @@
 import { anAgency, aShift, aWorker } from '@rotalight/dev/testing/builders';
 import { tap } from '@rotalight/dev/testing/gestures';
 import { aPayslip } from '@rotalight/dev/testing/pay';
-import { aConnectedPhoneOf } from '@rotalight/dev/testing/phone';
+import { aPhoneOf } from '@rotalight/dev/testing/phone';
 import { aDocument, aVerifiedDocument } from '@rotalight/dev/testing/profile';
 import { aPastShift, reject, signFor } from '@rotalight/dev/testing/timesheets';
 import { useServerProcess } from '@rotalight/dev/testing/useServerProcess';
@@ -13,7 +13,7 @@ const ONE_UNREAD = 'Notifications, 1 unread';
 async function assignAShift() {
   const agency = await anAgency(server);
   const worker = await aWorker(agency);
-  const phone = await aConnectedPhoneOf(server, worker);
+  const phone = await aPhoneOf(server, worker);
   await screen.findByText('No upcoming shifts');
   await aShift(agency, { assigneeId: worker.id, notes: 'Ask for Sam.' });
   await screen.findByLabelText(ONE_UNREAD);
@@ -53,7 +53,7 @@ test('a local notification that launches the app opens its record', async () => 
 test('a rejection is listed with its reason', async () => {
   const { agency, worker, shift } = await aPastShift(server);
   await reject(agency, await signFor(worker, shift), 'The break is missing.');
-  await aConnectedPhoneOf(server, worker);
+  await aPhoneOf(server, worker);
   await tap(/Notifications/);
   expect(
     await screen.findByText(/Reason: The break is missing/),
@@ -62,7 +62,7 @@ test('a rejection is listed with its reason', async () => {
 
 test('a notification of new pay opens that payslip', async () => {
   const { worker } = await aPayslip(server);
-  await aConnectedPhoneOf(server, worker);
+  await aPhoneOf(server, worker);
   await tap(ONE_UNREAD);
   await tap(/payslip/i);
   expect(
@@ -75,7 +75,7 @@ test('a decision on a document opens that one alone', async () => {
   const worker = await aWorker(agency);
   await aVerifiedDocument(agency, worker, { expiresOn: '2030-01-01' });
   await aDocument(worker, { expiresOn: '2031-01-01' });
-  await aConnectedPhoneOf(server, worker);
+  await aPhoneOf(server, worker);
   await tap(ONE_UNREAD);
   await tap(/verified|approved/i);
   expect(await screen.findByText(/1 Jan 203/)).toHaveTextContent(/2030/);

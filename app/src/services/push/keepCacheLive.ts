@@ -45,7 +45,5 @@ export function keepCacheLive(
   socket
     .on('config.changed', () => refresh(queryClient, agencyKey))
     .on('message.read', () => refresh(queryClient, chatKeys.conversations))
-    .on('news.withdrawn', () => refreshAll('news'))
-    // Something sent between a fetch and the socket's opening is in neither.
-    .on('connect', () => refreshAll('chat', 'news', 'notifications'));
+    .on('news.withdrawn', () => refreshAll('news'));
 }

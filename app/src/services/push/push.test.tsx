@@ -1,7 +1,7 @@
 import { createPushFake } from '@rotalight/dev/standIns/pushFake';
 import { anAgency, aShift, aWorker } from '@rotalight/dev/testing/builders';
 import { aNewsItem } from '@rotalight/dev/testing/news';
-import { aConnectedPhoneOf, aPhone } from '@rotalight/dev/testing/phone';
+import { aPhoneOf, aPhone } from '@rotalight/dev/testing/phone';
 import { useServerProcess } from '@rotalight/dev/testing/useServerProcess';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -45,7 +45,7 @@ test('a welfare push fetches the worker’s shifts again', async () => {
 
 test('signing in registers the install', async () => {
   const worker = await aWorker(await anAgency(server));
-  await aConnectedPhoneOf(server, worker);
+  await aPhoneOf(server, worker);
   const registered = () =>
     server.query('select platform from push_tokens where user_id = $1', [
       worker.id,
