@@ -2,7 +2,6 @@ const shippedUntransformed = [
   'react-native',
   '@react-native',
   '@react-navigation',
-  '@gorhom',
   '@shopify/flash-list',
   '@reduxjs',
   'react-redux',
@@ -14,8 +13,6 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['src'],
-  // Its source, as Metro takes it: the CommonJS build logs errors under Jest.
-  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./jest.setup.js'],
   transformIgnorePatterns: [
