@@ -1,10 +1,13 @@
 import AlertTriangle from 'react-native-feather/icons/AlertTriangle';
 import BellOff from 'react-native-feather/icons/BellOff';
+import UploadCloud from 'react-native-feather/icons/UploadCloud';
 import type { NotificationPermissions } from '../../device/types';
 import { useAlarmPermissions } from '../../hooks/useAlarmPermissions';
 import { useLabels } from '../../hooks/useLabels';
+import { useWrites } from '../../hooks/useOutbox';
 import { useSafety } from '../../hooks/useSafety';
 import { useDevice } from '../../hooks/useServices';
+import { useMyShifts } from '../../hooks/useShifts';
 import { Notice } from '../ui/Notice';
 
 type Permission = keyof NotificationPermissions;
@@ -25,6 +28,27 @@ function HelpBanner() {
       icon={AlertTriangle}
       message={t(`help.${help}Banner`)}
       onPress={showHelp}
+    />
+  );
+}
+
+/** The phone stops asking at a check-out, but the agency waits until it hears. */
+function CheckOutBanner() {
+  const t = useLabels();
+  const { data: shifts = [] } = useMyShifts();
+  const unsent = useWrites('checkOut').filter(write => !write.refusal);
+  const isStillWatched = shifts.some(
+    ({ id, attendance }) =>
+      attendance?.welfareIntervalMin &&
+      unsent.some(({ body }) => body.shiftId === id),
+  );
+  if (!isStillWatched) return null;
+
+  return (
+    <Notice
+      tone="amber"
+      icon={UploadCloud}
+      message={t('welfare.checkOutUnsent')}
     />
   );
 }
@@ -56,6 +80,7 @@ export function SafetyBanners() {
   return (
     <>
       <HelpBanner />
+      <CheckOutBanner />
       <PermissionBanner />
     </>
   );

@@ -84,6 +84,17 @@ test('while the check-in is unsent, Home says that nobody is watching', async ()
   expect(screen.getByText(/^Nobody is watching/)).toBeOnTheScreen();
 });
 
+test('while a check-out is unsent, Home says that the agency may be alerted', async () => {
+  const { phone } = await aPhoneOnLoneShift(server);
+  phone.setOnline(false);
+  await tap('Check out');
+  await screen.findByText('Check out now?');
+  await tap('Check out');
+  expect(
+    await screen.findByText(/doesn’t know that you have left/),
+  ).toBeOnTheScreen();
+});
+
 test('after a refused check-in, Home says that nobody is watching', async () => {
   const { phone, shift } = await aPhoneOnLoneShift(server, { isOnline: false });
   await server.query('update sites set lat = 52 where id = $1', [shift.siteId]);

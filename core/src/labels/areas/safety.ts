@@ -13,6 +13,8 @@ export const safetyLabels = {
     'Nobody is watching yet: your {agency} doesn’t know that you are here.',
   'welfare.okUnsent':
     'Your answer is not sent yet. Find signal and keep the app open, or your {agency} will be alerted.',
+  'welfare.checkOutUnsent':
+    'Your {agency} doesn’t know that you have left. Find signal and keep the app open, or they may be alerted.',
 
   'help.action': 'Need help',
   'help.confirmTitle': 'Alert your {agency}?',
