@@ -46,6 +46,7 @@ type Props = {
   site: Site;
   whereabouts: Whereabouts;
   onTryAgain: () => Promise<void>;
+  onChangeReason: (reason: string) => void;
   onSubmit: (reason: string) => Promise<void>;
 };
 
@@ -54,6 +55,7 @@ export function OffSiteForm({
   site,
   whereabouts,
   onTryAgain,
+  onChangeReason,
   onSubmit,
 }: Props) {
   const t = useLabels();
@@ -88,6 +90,7 @@ export function OffSiteForm({
           placeholder={t('checkIn.reasonHint')}
           icon={AlignLeft}
           multiline
+          onChangeText={onChangeReason}
         />
       </Scroll>
       <Footer>

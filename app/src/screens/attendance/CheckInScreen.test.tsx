@@ -114,3 +114,13 @@ test('a shift worked with no signal arrives later, with its own times', async ()
     attendance: { checkInAt: today('08:45'), checkOutAt: today('17:05') },
   });
 });
+
+test('going back from a typed reason asks first', async () => {
+  const { worker } = await anAssignedShift(server);
+  const phone = await aPhoneOf(server, worker);
+  phone.setPosition(places.farAway);
+  await tap('Check in');
+  await typeInto('Reason', 'Sent to the annexe');
+  await tap('Back');
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -13,6 +13,7 @@ import { Loaded } from '../../components/ui/Loaded';
 import { Loading } from '../../components/ui/Loading';
 import { useAction } from '../../hooks/useAction';
 import { useAttendance } from '../../hooks/useAttendance';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLabels } from '../../hooks/useLabels';
 import { useDevice } from '../../hooks/useServices';
 import { useShift } from '../../hooks/useShifts';
@@ -25,12 +26,14 @@ function CheckIn({ shift }: { shift: ShiftDetail }) {
   const { location } = useDevice();
   const { checkIn } = useAttendance(shift);
   const [whereabouts, setWhereabouts] = useState<Whereabouts | null>(null);
+  const [hasReason, setHasReason] = useState(false);
+  const leaveSaved = useDiscardGuard(hasReason);
 
   async function finish(found: Whereabouts, reason?: string) {
     // The worker may have gone back, or checked in with a reason, meanwhile.
     if (!navigation.isFocused()) return;
     await checkIn(typeof found === 'string' ? null : found, reason);
-    navigation.goBack();
+    leaveSaved();
     showToast('success', t('checkIn.done'));
   }
 
@@ -56,6 +59,7 @@ function CheckIn({ shift }: { shift: ShiftDetail }) {
         site={shift.site}
         whereabouts={whereabouts}
         onTryAgain={attempt}
+        onChangeReason={reason => setHasReason(reason !== '')}
         onSubmit={reason => finish(whereabouts, reason)}
       />
     );
