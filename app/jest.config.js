@@ -20,4 +20,6 @@ module.exports = {
   ],
   // A file's first render also compiles much of React Native.
   testTimeout: 120_000,
+  // A worker grows with each file that it runs, to several gigabytes.
+  workerIdleMemoryLimit: '1GB',
 };
