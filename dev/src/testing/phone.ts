@@ -1,15 +1,14 @@
 import { afterEach } from '@jest/globals';
 import { App } from '@rotalight/app/App';
 import type { Channels } from '@rotalight/app/services/account';
-import { createSocket } from '@rotalight/app/services/socket';
-import { render, screen } from '@testing-library/react-native';
+import { createSocket, type LiveSocket } from '@rotalight/app/services/socket';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { createTestDevice } from '../standIns/testDevice';
 import { places } from './builders';
 import { newestCode } from './client';
 import { tap, typeInto } from './gestures';
 import { createNetwork } from './network';
-import { nextEvent } from './sockets';
 import type { TestServer } from './TestServer';
 import { START_TIME } from './time';
 
@@ -71,16 +70,17 @@ export async function aPhoneOf(
   worker: { email: string },
   channels?: Partial<Channels>,
 ) {
-  let connected: Promise<unknown> | undefined;
+  let socket: LiveSocket | undefined;
   const phone = await aPhone(server, {
     ...channels,
     createSocket(apiUrl) {
-      const socket = (channels?.createSocket ?? createSocket)(apiUrl);
-      connected ??= nextEvent(socket, 'connect');
+      socket = (channels?.createSocket ?? createSocket)(apiUrl);
       return socket;
     },
   });
   await phone.signIn(worker);
-  await connected;
+  await waitFor(() => {
+    if (!socket?.connected) throw new Error('The socket has not opened.');
+  });
   return phone;
 }
