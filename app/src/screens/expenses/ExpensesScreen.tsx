@@ -18,11 +18,16 @@ export function ExpensesScreen() {
   const navigation = useNavigation();
   const drafts = useExpenseDrafts();
   const claims = useExpenses();
+  const claimed = claims.data ?? [];
+  // A draft is removed only after its claim, which takes its id, is queued.
+  const unclaimed = drafts.all.filter(
+    draft => !claimed.some(({ id }) => id === draft.id),
+  );
 
   return (
     <Screen title={t('expenses')}>
       <List
-        query={{ ...claims, data: [...drafts.all, ...(claims.data ?? [])] }}
+        query={{ ...claims, data: [...unclaimed, ...claimed] }}
         renderItem={item =>
           'typed' in item ? (
             <DraftCard draft={item} />
