@@ -180,12 +180,16 @@ test('with the phone’s storage full, the form says so and keeps its input', as
   expect(await storedClaims()).toMatchObject([{ amount: '25.40' }]);
 });
 
-test('a refused claim says why on its form, with everything filled in', async () => {
+test('a refused claim says why on its form', async () => {
   await aRefusedClaim();
   expect(
     await screen.findByText(/Choose one of your agency’s categories/),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('25.40');
+});
+
+test('a refused claim opens with everything filled in', async () => {
+  await aRefusedClaim();
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('25.40');
   expect(screen.getByText('Attachment 1')).toBeOnTheScreen();
 });
 

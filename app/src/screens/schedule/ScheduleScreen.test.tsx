@@ -25,11 +25,20 @@ test('tapping a day shows its shift', async () => {
   expect(await screen.findByText('Receptionist')).toBeOnTheScreen();
 });
 
-test('a week adds up its own hours and pay, with requests apart', async () => {
+test('a week adds up its own hours and pay', async () => {
   const { agency, worker } = await anAssignedShift(server, { breakMin: 30 });
   for (const date of ['2027-03-07', '2027-03-08']) {
     await aShift(agency, { ...nineToFive(date), assigneeId: worker.id });
   }
+  await openSchedule(worker);
+  await tap('Week', 'radio');
+
+  expect(await screen.findByText('15 h 30 min')).toBeOnTheScreen();
+  expect(screen.getByText('about £193.75')).toBeOnTheScreen();
+});
+
+test('a week counts its requests apart', async () => {
+  const { agency, worker } = await anAssignedShift(server);
   const asked = await aShift(agency, {
     ...nineToFive('2027-03-03'),
     needsApproval: true,
@@ -38,10 +47,8 @@ test('a week adds up its own hours and pay, with requests apart', async () => {
   await openSchedule(worker);
   await tap('Week', 'radio');
 
-  expect(await screen.findByText('15 h 30 min')).toBeOnTheScreen();
-  expect(screen.getByText('about £193.75')).toBeOnTheScreen();
   expect(
-    screen.getByText('Plus 8 h requested, about £100.00'),
+    await screen.findByText('Plus 8 h requested, about £100.00'),
   ).toBeOnTheScreen();
 });
 
