@@ -14,8 +14,8 @@ export function useExpenseDrafts() {
 
   return {
     all: query.data ?? [],
-    async save(typed: TypedExpense, replaced?: ExpenseDraft) {
-      await disk.save(typed, replaced);
+    async save(id: string, typed: TypedExpense, replaced?: ExpenseDraft) {
+      await disk.save(id, typed, replaced);
       await query.refetch();
     },
     async remove(draft: ExpenseDraft) {

@@ -87,7 +87,7 @@ export function ExpenseFormScreen({
   }
 
   async function saveDraft() {
-    await drafts.save(form.getValues(), draft);
+    await drafts.save(id, form.getValues(), draft);
     if (refused) await outbox.discard(refused);
     leaveSaved();
   }

@@ -1,4 +1,3 @@
-import { v4 as uuid } from 'uuid';
 import type { Device } from '../../device/types';
 import {
   keepAttachments,
@@ -30,12 +29,13 @@ export function draftDisk({ storage, files, system }: Device, userId: string) {
 
     /** The draft that it replaces stays whole until the new one is on disk. */
     async save(
+      id: string,
       { attachments, ...typed }: TypedExpense,
       replaced?: ExpenseDraft,
     ) {
       const draft: ExpenseDraft = {
         format: 1,
-        id: replaced?.id ?? uuid(),
+        id,
         savedAt: system.now().toISOString(),
         typed,
         attachments: await keepAttachments(files, attachments),

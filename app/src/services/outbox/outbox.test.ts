@@ -56,6 +56,13 @@ describe('keeping a write', () => {
     await expectOne(stored.expenses);
   });
 
+  test('added twice under one id, it keeps its first place in the queue', async () => {
+    phone.setOnline(false);
+    const { id } = await queueTimesheet();
+    await phone.outbox().add('timesheet', aTimesheet(stored.shift), [], id);
+    expect(phone.writes()).toMatchObject([{ position: 1 }]);
+  });
+
   test('once sent, it leaves nothing on the phone', async () => {
     await phone.queueExpense();
     await phone.drain();
