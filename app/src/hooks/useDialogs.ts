@@ -2,7 +2,7 @@ import { createContext } from 'react';
 import type { Icon } from '../components/ui/Glyph';
 import { useProvided } from './useProvided';
 
-export type Question = {
+type Question = {
   title: string;
   message?: string;
   confirmLabel: string;
