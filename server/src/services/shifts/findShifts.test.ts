@@ -103,3 +103,17 @@ test('a full page with 50 repeating blocks takes no more statements than one shi
   }
   assert.deepEqual([forOne, await countStatements(worker, find)], [2, 2]);
 });
+
+test('a distance that takes in many sites still leaves out a far one', async () => {
+  const { agency, findIds } = await aSeeker();
+  await Promise.all(Array.from({ length: 25 }, () => aSite(agency)));
+  const near = await aShift(agency);
+  await aShift(agency, { siteId: (await aSite(agency, { lat: 52 })).id });
+  assert.deepEqual(await findIds('lat=51.5&lng=-0.12&withinKm=2'), [near.id]);
+});
+
+test('a worker far from every site finds nothing', async () => {
+  const { agency, findIds } = await aSeeker();
+  await aShift(agency);
+  assert.deepEqual(await findIds('lat=40&lng=-0.12&withinKm=50'), []);
+});

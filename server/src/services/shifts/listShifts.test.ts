@@ -80,3 +80,24 @@ test('a range over 400 days is refused, naming the limit', async () => {
   const { body } = await worker.get('/shifts?from=2027-01-01&to=2028-06-01');
   assert.match(body.fields.to, /400 days/);
 });
+
+test('a date whose midnight comes twice begins at the first', async () => {
+  const { agency, worker } = await staffedAgency();
+  const havana = await aSite(agency, { timeZone: 'America/Havana' });
+  const atFirstMidnight = await aShift(agency, {
+    siteId: havana.id,
+    startAt: '2027-11-07T04:00:00Z',
+    endAt: '2027-11-07T10:00:00Z',
+  });
+  const found = await worker.get('/shifts?scope=open&from=2027-11-07');
+  assert.deepEqual(idsIn(found), [atFirstMidnight.id]);
+});
+
+test('a date lasts until the midnight of the westernmost site', async () => {
+  const { agency, worker } = await staffedAgency();
+  await aSite(agency);
+  const honolulu = await aSite(agency, { timeZone: 'Pacific/Honolulu' });
+  const lastNightThere = await aShift(agency, { siteId: honolulu.id });
+  const found = await worker.get('/shifts?scope=open&to=2027-02-28');
+  assert.deepEqual(idsIn(found), [lastNightThere.id]);
+});
