@@ -79,10 +79,10 @@ create index on shifts (agency_id, start_at, id);
 create index on shifts (agency_id, status, start_at, id) include (site_id, end_at);
 create index on shifts (site_id, start_at, id);
 create index on shifts (assignee_id, start_at, id);
--- The search for open shifts: by start, or by a filter that matches few.
+-- The search for open shifts, and the roles and rates that it offers.
 create index on shifts (agency_id, start_at, id, hourly_rate) where status = 'open';
 create index on shifts (agency_id, lower(role), start_at, id) where status = 'open';
-create index on shifts (agency_id, hourly_rate, start_at) where status = 'open';
+create index on shifts (agency_id, floor(hourly_rate), start_at) where status = 'open';
 
 -- A shift as its holder's phone may still know it, so that work done before
 -- the phone heard of a change is kept.

@@ -50,4 +50,4 @@ create table checkpoint_scans (
   device_at timestamptz not null,
   is_clock_wrong boolean not null
 );
-create index on checkpoint_scans (attendance_id);
+create index on checkpoint_scans (attendance_id, scanned_at);

@@ -12,7 +12,7 @@ export const attendanceColumns = sql`
   iso(attendance.expected_end_at) as "expectedEndAt",
   iso(attendance.check_out_at) as "checkOutAt",
   attendance.checked_out_by as "checkedOutBy",
-  (select coalesce(json_agg(json_build_object(
-      'checkpointId', checkpoint_id, 'at', iso(scanned_at)) order by scanned_at), '[]')
-    from checkpoint_scans where attendance_id = attendance.id
-  ) as "checkpointScans"`;
+  to_json(array(
+    select json_build_object('checkpointId', checkpoint_id, 'at', iso(scanned_at))
+    from checkpoint_scans where attendance_id = attendance.id order by scanned_at
+  )) as "checkpointScans"`;

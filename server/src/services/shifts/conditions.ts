@@ -6,13 +6,16 @@ import { z } from 'zod';
 import { readCursor, toPage } from '../../database/paging';
 import { startingBetween } from './startingBetween';
 
+// A subquery round the time or the limit hides it from the planner, which then
+// favours the index that gives the order, and plans the statement only once.
+
 const FEW_SITES = 20;
 const sortKey = z.tuple([instant, id]);
 
 /** No shift is longer than 25 hours, which lets an index narrow the search. */
 export function endsAfter(now: Date) {
-  return sql`shifts.start_at > ${now}::timestamptz - interval '25 hours'
-    and shifts.end_at > ${now}`;
+  const time = sql`(select ${now}::timestamptz)`;
+  return sql`shifts.start_at > ${time} - interval '25 hours' and shifts.end_at > ${time}`;
 }
 
 /** A worker's query, with the sites that its distance comes to. */
@@ -25,10 +28,10 @@ function isAtOneOf(siteIds: string[]) {
     : sql`array_position(${siteIds}::uuid[], shifts.site_id) is not null`;
 }
 
-export function matching(agencyId: string, search: ShiftSearch) {
+export function matching(search: ShiftSearch) {
   const { role, minRate, siteIds } = search;
   return sql`
-    ${startingBetween(agencyId, search)}
+    ${startingBetween(search)}
     ${role ? sql`and lower(shifts.role) = lower(${role})` : empty}
     ${minRate ? sql`and shifts.hourly_rate >= ${minRate}` : empty}
     ${siteIds ? sql`and ${isAtOneOf(siteIds)}` : empty}`;
@@ -39,7 +42,7 @@ export function inPage({ cursor, limit }: PageQuery) {
   return sql`
     ${after ? sql`and (shifts.start_at, shifts.id) > (${after[0]}, ${after[1]})` : empty}
     order by shifts.start_at, shifts.id
-    limit ${limit + 1}`;
+    limit (select ${limit + 1}::integer)`;
 }
 
 export function toShiftPage<Item extends Shift>(

@@ -1,3 +1,4 @@
+import { analyseIfMany } from '../../database/statistics';
 import type { RotaShift } from '@rotalight/core/shifts/rota';
 import type { NewShift, Shift } from '@rotalight/core/shifts/schemas';
 import sql from 'sql-template-tag';
@@ -59,6 +60,7 @@ export async function insertShifts(
     )
     select ${rotaColumns}
     from added shifts join sites on sites.id = shifts.site_id`);
+  await analyseIfMany(db, sql`shifts`, rows.length);
   return rows.map(withPay);
 }
 

@@ -24,14 +24,15 @@ import {
   type Row,
 } from './columns';
 import { endsAfter, inPage, toShiftPage } from './conditions';
-import { startingBetween } from './startingBetween';
+import { startingAbout, startingBetween } from './startingBetween';
 
 const nameKey = z.tuple([freeText, freeText, id]);
 
 function rotaOf(agencyId: string, query: Partial<RotaDaysQuery>) {
   return sql`
     shifts join sites on sites.id = shifts.site_id
-    where shifts.agency_id = ${agencyId} ${startingBetween(agencyId, query)}
+    where shifts.agency_id = ${agencyId}
+      ${startingAbout(agencyId, query)} ${startingBetween(query)}
       ${query.siteId ? sql`and shifts.site_id = ${query.siteId}` : empty}`;
 }
 

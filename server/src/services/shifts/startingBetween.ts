@@ -2,40 +2,34 @@ import type { ShiftQuery } from '@rotalight/core/shifts/schemas';
 import { addDays, addMinutes } from '@rotalight/core/time/dates';
 import sql, { empty } from 'sql-template-tag';
 
-// A date is the site's own. The midnights of the agency's zones bound the index,
-// with an hour to spare for clocks that change at midnight. Only a shift that
-// starts near an end of the range has its site's zone looked up.
+type Dates = Pick<ShiftQuery, 'from' | 'to'>;
 
 const WIDEST_OFFSET_MIN = 14 * 60;
 
-const startAtSite = sql`
-  shifts.start_at at time zone (select time_zone from sites where id = shifts.site_id)`;
-
-function midnightsOf(agencyId: string, date: string) {
-  return sql`zones_of(${agencyId}) zone, timezone(zone, ${date}::timestamp) midnight`;
+/** Only a shift that starts near the midnight has its site's zone looked up. */
+function startsBefore(date: string) {
+  return sql`case
+    when shifts.start_at < ${addMinutes(date, -WIDEST_OFFSET_MIN)} then true
+    when shifts.start_at > ${addMinutes(date, WIDEST_OFFSET_MIN)} then false
+    else ${date} > shifts.start_at at time zone
+      (select time_zone from sites where id = shifts.site_id) end`;
 }
 
-function startsFrom(agencyId: string, date: string) {
+/** By the date at each shift's own site. */
+export function startingBetween({ from, to }: Dates) {
   return sql`
-    and shifts.start_at >=
-      (select min(midnight) - interval '1 hour' from ${midnightsOf(agencyId, date)})
-    and (shifts.start_at >= ${addMinutes(date, WIDEST_OFFSET_MIN)}
-      or ${startAtSite} >= ${date})`;
+    ${from ? sql`and not ${startsBefore(from)}` : empty}
+    ${to ? sql`and ${startsBefore(addDays(to, 1))}` : empty}`;
 }
 
-function startsBefore(agencyId: string, date: string) {
+/**
+ * Lets an index find those dates among all of an agency's shifts. The spare hour
+ * is for zones whose clocks change at midnight.
+ */
+export function startingAbout(agencyId: string, { from, to }: Dates) {
+  const midnights = (date: string) =>
+    sql`zones_of(${agencyId}) zone, timezone(zone, ${date}::timestamp) midnight`;
   return sql`
-    and shifts.start_at <
-      (select max(midnight) + interval '1 hour' from ${midnightsOf(agencyId, date)})
-    and (shifts.start_at < ${addMinutes(date, -WIDEST_OFFSET_MIN)}
-      or ${startAtSite} < ${date})`;
-}
-
-export function startingBetween(
-  agencyId: string,
-  { from, to }: Pick<ShiftQuery, 'from' | 'to'>,
-) {
-  return sql`
-    ${from ? startsFrom(agencyId, from) : empty}
-    ${to ? startsBefore(agencyId, addDays(to, 1)) : empty}`;
+    ${from ? sql`and shifts.start_at >= (select min(midnight) - interval '1 hour' from ${midnights(from)})` : empty}
+    ${to ? sql`and shifts.start_at < (select max(midnight) + interval '1 hour' from ${midnights(addDays(to, 1))})` : empty}`;
 }

@@ -1,3 +1,4 @@
+import { startingAbout } from './startingBetween';
 import { limits } from '@rotalight/core/api/limits';
 import type {
   FilterChoices,
@@ -33,10 +34,10 @@ function detailFor(userId: string) {
         else shifts.status end as status,
       case when shifts.assignee_id = ${userId}
         then shifts.assignee_id end as "assigneeId",
-      (select coalesce(json_agg(json_build_object(
-          'id', id, 'label', label, 'codeHash', code_hash) order by position), '[]')
-        from checkpoints where site_id = sites.id and not is_removed
-      ) as checkpoints,
+      to_json(array(
+        select json_build_object('id', id, 'label', label, 'codeHash', code_hash)
+        from checkpoints where site_id = sites.id and not is_removed order by position
+      )) as checkpoints,
       (select to_json(own) from (
         select ${attendanceColumns} from attendance
         where shift_id = shifts.id and user_id = ${userId}) own
@@ -58,18 +59,18 @@ function belongsTo(userId: string) {
 
 export async function selectOwnShifts(
   db: Db,
-  { agencyId, userId }: Caller,
+  { userId }: Caller,
   query: ShiftSearch,
 ) {
   const rows = await db.many<Row<ShiftDetail>>(sql`
     ${detailFor(userId)} where ${belongsTo(userId)}
-    ${matching(agencyId, query)} ${inPage(query)}`);
+    ${matching(query)} ${inPage(query)}`);
   return rows.map(withPay);
 }
 
 export async function selectDeclinedShifts(
   db: Db,
-  { agencyId, userId }: Caller,
+  { userId }: Caller,
   query: ShiftSearch,
   now: Date,
 ) {
@@ -80,7 +81,7 @@ export async function selectDeclinedShifts(
         where user_id = ${userId} and status = 'rejected'))
       and request.kind = 'take' and request.status = 'rejected'
       and shifts.assignee_id is distinct from ${userId} and ${endsAfter(now)}
-    ${matching(agencyId, query)} ${inPage(query)}`);
+    ${matching(query)} ${inPage(query)}`);
   return rows.map(withPay);
 }
 
@@ -95,12 +96,16 @@ export async function selectOpenShifts(
   query: ShiftSearch,
   now: Date,
 ) {
+  // The page is cut before the join, or every open shift might be joined and sorted.
   const rows = await db.many<Row<Shift>>(sql`
     select ${shiftColumns}, shifts.status, null as "assigneeId",
       ${blockedReasonFor(userId)}
-    from shifts join sites on sites.id = shifts.site_id
-    where ${onOffer(agencyId, now)}
-    ${matching(agencyId, query)} ${inPage(query)}`);
+    from (
+      select * from shifts
+      where ${onOffer(agencyId, now)} ${startingAbout(agencyId, query)} ${matching(query)}
+      ${inPage(query)}
+    ) shifts join sites on sites.id = shifts.site_id
+    order by shifts.start_at, shifts.id`);
   return rows.map(withPay);
 }
 
@@ -115,11 +120,11 @@ export function selectFilterChoices(db: Db, agencyId: string, now: Date) {
         select role from ${offered} and lower(role) > lower(roles.name)
         order by lower(role) limit 1) next
     ), rates (amount) as (
-      (select floor(hourly_rate) from ${offered} order by hourly_rate limit 1)
+      (select floor(hourly_rate) from ${offered} order by floor(hourly_rate) limit 1)
       union all
       select floor(next.hourly_rate) from rates, lateral (
-        select hourly_rate from ${offered} and hourly_rate >= rates.amount + 1
-        order by hourly_rate limit 1) next
+        select hourly_rate from ${offered} and floor(hourly_rate) > rates.amount
+        order by floor(hourly_rate) limit 1) next
     )
     select array(select name from roles limit ${limits.pageRows}) as roles,
       array(select amount::text from rates limit ${limits.pageRows}) as rates`);

@@ -1,3 +1,4 @@
+import { analyseIfMany } from '../../database/statistics';
 import { freeText, id } from '@rotalight/core/api/fields';
 import type {
   Invitation,
@@ -21,20 +22,22 @@ const explain = explainConstraints({
     conflict('email_taken', 'Somebody here already has this address.'),
 });
 
-export function insertUsers(
+export async function insertUsers(
   db: Db,
   agencyId: string,
   role: User['role'],
   people: Invitation[],
 ) {
-  const added = db.many<User>(sql`
+  const adding = db.many<User>(sql`
     insert into users
       (agency_id, role, email, phone, first_name, last_name, employment_type)
     select ${agencyId}, ${role}, *
     from json_to_recordset(${JSON.stringify(people)}) as given (email text,
       phone text, "firstName" text, "lastName" text, "employmentType" text)
     returning ${userColumns}`);
-  return added.catch(explain);
+  const added = await adding.catch(explain);
+  await analyseIfMany(db, sql`users, conversations`, added.length);
+  return added;
 }
 
 export function selectUser(db: Db, agencyId: string, userId: string) {
