@@ -8,5 +8,6 @@ const MANY_ROWS = 1000;
  * everybody who came to look at them would get plans made for an empty table.
  */
 export async function analyseIfMany(db: Db, tables: Sql, addedRows: number) {
-  if (addedRows >= MANY_ROWS) await db.run(sql`analyze (skip_locked) ${tables}`);
+  if (addedRows >= MANY_ROWS)
+    await db.run(sql`analyze (skip_locked) ${tables}`);
 }

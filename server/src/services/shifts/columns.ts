@@ -9,7 +9,7 @@ export const shiftColumns = sql`
   shifts.id, shifts.agency_id as "agencyId", shifts.site_id as "siteId",
   shifts.role,
   iso(shifts.start_at) as "startAt", iso(shifts.end_at) as "endAt",
-  shifts.break_min as "breakMin", shifts.pay_rate as "payRate",
+  shifts.break_min as "breakMin", shifts.pay_rate::text as "payRate",
   shifts.rate_unit as "rateUnit", shifts.lone_worker as "loneWorker",
   shifts.needs_approval as "needsApproval", shifts.notes, ${siteJson} as site`;
 

@@ -1,3 +1,4 @@
+import { selectAsJson } from '../../database/selectAsJson';
 import { startingAbout } from './startingBetween';
 import { limits } from '@rotalight/core/api/limits';
 import type {
@@ -62,9 +63,12 @@ export async function selectOwnShifts(
   { userId }: Caller,
   query: ShiftSearch,
 ) {
-  const rows = await db.many<Row<ShiftDetail>>(sql`
+  const rows = await selectAsJson<Row<ShiftDetail>>(
+    db,
+    sql`
     ${detailFor(userId)} where ${belongsTo(userId)}
-    ${matching(query)} ${inPage(query)}`);
+    ${matching(query)} ${inPage(query)}`,
+  );
   return rows.map(withPay);
 }
 
@@ -97,7 +101,9 @@ export async function selectOpenShifts(
   now: Date,
 ) {
   // The page is cut before the join, or every open shift might be joined and sorted.
-  const rows = await db.many<Row<Shift>>(sql`
+  const rows = await selectAsJson<Row<Shift>>(
+    db,
+    sql`
     select ${shiftColumns}, shifts.status, null as "assigneeId",
       ${blockedReasonFor(userId)}
     from (
@@ -105,7 +111,8 @@ export async function selectOpenShifts(
       where ${onOffer(agencyId, now)} ${startingAbout(agencyId, query)} ${matching(query)}
       ${inPage(query)}
     ) shifts join sites on sites.id = shifts.site_id
-    order by shifts.start_at, shifts.id`);
+    order by shifts.start_at, shifts.id`,
+  );
   return rows.map(withPay);
 }
 
