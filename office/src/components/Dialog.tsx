@@ -26,7 +26,7 @@ export function Dialog({
       ref={ref}
       opened
       closeOnEscape={isOnTop && !hasUnsavedWork}
-      closeOnClickOutside={!hasUnsavedWork}
+      closeOnClickOutside={false}
       onClose={useCloseDialog()}
     />
   );

@@ -43,7 +43,10 @@ export function Form<Values extends object>({
     const names = Object.keys(refused);
     const isOnForm = (name: string) =>
       form.getInputProps(name).value !== undefined;
+    const first = names.find(isOnForm);
+
     form.setErrors(refused);
+    if (first) form.getInputNode(first)?.focus();
     if (names.length === 0 || !names.every(isOnForm))
       setFailure(wordError(error));
   });

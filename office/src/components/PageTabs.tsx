@@ -20,7 +20,7 @@ export function PageTabs({ tabs }: { tabs: [Tab, ...Tab[]] }) {
             key={name}
             value={name}
             h={44}
-            px="sm"
+            px="xs"
             rightSection={count ? <Badge size="md">{count}</Badge> : null}
           >
             {label}

@@ -46,6 +46,7 @@ export function Shell() {
       }}
       padding="lg"
     >
+      {/* The header makes room for these, so they cover nothing. */}
       <Box
         ref={warnings}
         pos="fixed"

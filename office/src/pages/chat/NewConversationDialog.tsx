@@ -8,9 +8,7 @@ import { useNavigate } from 'react-router';
 import { FormDialog } from '../../components/FormDialog';
 import { api } from '../../services/api';
 
-type Props = { beside: Conversation };
-
-export function NewConversationDialog({ beside }: Props) {
+export function NewConversationDialog({ beside }: { beside: Conversation }) {
   const navigate = useNavigate();
   const form = useForm({ initialValues: { userId: beside.userId, title: '' } });
 

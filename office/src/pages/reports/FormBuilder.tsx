@@ -23,9 +23,7 @@ function newQuestion(): ReportField {
   };
 }
 
-type Props = { edited?: ReportForm };
-
-export function FormBuilder({ edited }: Props) {
+export function FormBuilder({ edited }: { edited?: ReportForm }) {
   const form = useForm<FormDesign>({
     initialValues: edited ?? { title: '', fields: [newQuestion()] },
   });

@@ -7,9 +7,7 @@ import { SentBy } from '../../components/SentBy';
 import { useFormat } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
 
-type Props = { report: Report };
-
-export function ReportDialog({ report }: Props) {
+export function ReportDialog({ report }: { report: Report }) {
   const t = useLabels();
   const format = useFormat();
   return (

@@ -6,9 +6,7 @@ import { FormDialog } from '../../components/FormDialog';
 import { ShiftLines } from '../../components/ShiftLines';
 import { api } from '../../services/api';
 
-type Props = { shift: RotaShift };
-
-export function CancelShiftDialog({ shift }: Props) {
+export function CancelShiftDialog({ shift }: { shift: RotaShift }) {
   const form = useForm({ initialValues: { reason: '' } });
   return (
     <FormDialog

@@ -22,9 +22,7 @@ function valuesOf(shift: RotaShift): ShiftValues {
   };
 }
 
-type Props = { shift: RotaShift };
-
-export function ChangeShiftDialog({ shift }: Props) {
+export function ChangeShiftDialog({ shift }: { shift: RotaShift }) {
   const { sites } = useSites();
   const form = useForm({ initialValues: valuesOf(shift) });
 

@@ -21,16 +21,20 @@ export function SiteDialog({ site }: { site?: Site }) {
     },
   });
 
+  function save({ lat, lng, ...values }: typeof form.values) {
+    // A number field holds text when it has as many decimals as a map gives.
+    const details = { ...values, lat: Number(lat), lng: Number(lng) };
+    return site
+      ? api.put(`/admin/sites/${site.id}`, details)
+      : api.post('/admin/sites', details);
+  }
+
   return (
     <FormDialog
       title={site?.name ?? 'Add a site'}
       form={form}
       submitLabel="Save"
-      onSubmit={values =>
-        site
-          ? api.put(`/admin/sites/${site.id}`, values)
-          : api.post('/admin/sites', values)
-      }
+      onSubmit={save}
     >
       <TextInput
         label="Name"
