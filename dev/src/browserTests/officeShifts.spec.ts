@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { aSite } from '../testing/builders';
+import { aShift, aSite } from '../testing/builders';
 import { press, submitDialog } from './gestures';
 import { test } from './officeTest';
 
@@ -21,4 +21,16 @@ test('a weekly series has a shift for each person on each day', async ({
     'Add',
   );
   await expect(page.getByText('Shifts added: 12.')).toBeVisible();
+});
+
+test('a changed shift shows its new times', async ({
+  page,
+  agency,
+  openOffice,
+}) => {
+  await aShift(agency);
+  await openOffice('shifts');
+  await press(page, 'Change');
+  await submitDialog(page, { End: '18:30' }, 'Save');
+  await expect(page.getByRole('table')).toContainText('09:00–18:30');
 });
