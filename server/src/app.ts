@@ -10,6 +10,7 @@ export function buildApp(context: Context): Express {
   const app = express();
   app.set('trust proxy', context.settings.PROXY_HOPS);
   app.set('etag', false);
+  app.disable('x-powered-by');
   app.use(
     helmet({
       contentSecurityPolicy: {

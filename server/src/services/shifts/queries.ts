@@ -1,8 +1,8 @@
-import { analyseIfMany } from '../../database/statistics';
 import type { RotaShift } from '@rotalight/core/shifts/rota';
 import type { NewShift, Shift } from '@rotalight/core/shifts/schemas';
 import sql from 'sql-template-tag';
 import type { Db, Transaction } from '../../database/database';
+import { analyseIfMany } from '../../database/statistics';
 import { rotaColumns, withPay, type Row } from './columns';
 
 /** Any of the agency's shifts, whoever holds it. */

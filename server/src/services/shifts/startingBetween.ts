@@ -6,25 +6,31 @@ type Dates = Pick<ShiftQuery, 'from' | 'to'>;
 
 const WIDEST_OFFSET_MIN = 14 * 60;
 
-/** Only a shift that starts near the midnight has its site's zone looked up. */
+const startAtSite = sql`
+  shifts.start_at at time zone (select time_zone from sites where id = shifts.site_id)`;
+
+// Only a shift that starts near the midnight has its site's zone looked up.
+
+function startsFrom(date: string) {
+  return sql`shifts.start_at >= ${addMinutes(date, -WIDEST_OFFSET_MIN)} and (
+    shifts.start_at >= ${addMinutes(date, WIDEST_OFFSET_MIN)} or ${startAtSite} >= ${date})`;
+}
+
 function startsBefore(date: string) {
-  return sql`case
-    when shifts.start_at < ${addMinutes(date, -WIDEST_OFFSET_MIN)} then true
-    when shifts.start_at > ${addMinutes(date, WIDEST_OFFSET_MIN)} then false
-    else ${date} > shifts.start_at at time zone
-      (select time_zone from sites where id = shifts.site_id) end`;
+  return sql`shifts.start_at < ${addMinutes(date, WIDEST_OFFSET_MIN)} and (
+    shifts.start_at < ${addMinutes(date, -WIDEST_OFFSET_MIN)} or ${startAtSite} < ${date})`;
 }
 
 /** By the date at each shift's own site. */
 export function startingBetween({ from, to }: Dates) {
   return sql`
-    ${from ? sql`and not ${startsBefore(from)}` : empty}
+    ${from ? sql`and ${startsFrom(from)}` : empty}
     ${to ? sql`and ${startsBefore(addDays(to, 1))}` : empty}`;
 }
 
 /**
- * Lets an index find those dates among all of an agency's shifts. The spare hour
- * is for zones whose clocks change at midnight.
+ * Narrows an index of all the agency's shifts to its own zones' days. The spare
+ * hour is for zones whose clocks change at midnight.
  */
 export function startingAbout(agencyId: string, { from, to }: Dates) {
   const midnights = (date: string) =>

@@ -1,18 +1,18 @@
-import { selectAsJson } from '../../database/selectAsJson';
-import { startingAbout } from './startingBetween';
 import { limits } from '@rotalight/core/api/limits';
 import type {
   FilterChoices,
   Shift,
   ShiftDetail,
 } from '@rotalight/core/shifts/schemas';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Caller } from '../../context';
 import type { Db } from '../../database/database';
+import { selectAsJson } from '../../database/selectAsJson';
 import { attendanceColumns } from '../attendance/columns';
 import { requestColumns } from '../requests/columns';
 import { shiftColumns, withPay, type Row } from './columns';
 import { endsAfter, inPage, matching, type ShiftSearch } from './conditions';
+import { startingAbout } from './startingBetween';
 
 // Shifts as a worker sees them, which never says who else holds one.
 
@@ -28,7 +28,7 @@ function blockedReasonFor(userId: string) {
 }
 
 /** A shift that has gone to somebody else reads as cancelled. */
-function detailFor(userId: string) {
+function detailFor(userId: string, shifts = sql`shifts`) {
   return sql`
     select ${shiftColumns}, ${blockedReasonFor(userId)},
       case when shifts.assignee_id <> ${userId} then 'cancelled'
@@ -44,7 +44,7 @@ function detailFor(userId: string) {
         where shift_id = shifts.id and user_id = ${userId}) own
       ) as attendance,
       to_json(request) as request
-    from shifts join sites on sites.id = shifts.site_id
+    from ${shifts} join sites on sites.id = shifts.site_id
     left join lateral (
       select ${requestColumns} from shift_requests
       where shift_id = shifts.id and user_id = ${userId}
@@ -52,10 +52,15 @@ function detailFor(userId: string) {
     ) request on true`;
 }
 
-function belongsTo(userId: string) {
-  return sql`(shifts.assignee_id = ${userId} or shifts.id = any (array(
+function wasWorkedAfterChange(userId: string) {
+  return sql`shifts.id = any (array(
     select shift_id from attendance
-    where user_id = ${userId} and 'shift_changed' = any (flags))))`;
+    where user_id = ${userId} and 'shift_changed' = any (flags)))`;
+}
+
+/** A page is cut before any join, or every shift might be joined and sorted. */
+function pageWhere(condition: Sql, search: ShiftSearch) {
+  return sql`(select * from shifts where ${condition} ${matching(search)} ${inPage(search)})`;
 }
 
 export async function selectOwnShifts(
@@ -63,12 +68,13 @@ export async function selectOwnShifts(
   { userId }: Caller,
   query: ShiftSearch,
 ) {
-  const rows = await selectAsJson<Row<ShiftDetail>>(
-    db,
-    sql`
-    ${detailFor(userId)} where ${belongsTo(userId)}
-    ${matching(query)} ${inPage(query)}`,
-  );
+  const own = sql`(
+    ${pageWhere(sql`assignee_id = ${userId}`, query)}
+    union all
+    ${pageWhere(sql`assignee_id is distinct from ${userId} and ${wasWorkedAfterChange(userId)}`, query)}
+  ) shifts`;
+  const page = sql`${detailFor(userId, own)} ${inPage({ limit: query.limit })}`;
+  const rows = await selectAsJson<Row<ShiftDetail>>(db, page);
   return rows.map(withPay);
 }
 
@@ -100,19 +106,13 @@ export async function selectOpenShifts(
   query: ShiftSearch,
   now: Date,
 ) {
-  // The page is cut before the join, or every open shift might be joined and sorted.
-  const rows = await selectAsJson<Row<Shift>>(
-    db,
-    sql`
+  const isOffered = sql`${onOffer(agencyId, now)} ${startingAbout(agencyId, query)}`;
+  const page = sql`
     select ${shiftColumns}, shifts.status, null as "assigneeId",
       ${blockedReasonFor(userId)}
-    from (
-      select * from shifts
-      where ${onOffer(agencyId, now)} ${startingAbout(agencyId, query)} ${matching(query)}
-      ${inPage(query)}
-    ) shifts join sites on sites.id = shifts.site_id
-    order by shifts.start_at, shifts.id`,
-  );
+    from ${pageWhere(isOffered, query)} shifts join sites on sites.id = shifts.site_id
+    order by shifts.start_at, shifts.id`;
+  const rows = await selectAsJson<Row<Shift>>(db, page);
   return rows.map(withPay);
 }
 
@@ -145,7 +145,8 @@ export async function selectShiftDetail(
   const row = await db.maybeOne<Row<ShiftDetail>>(sql`
     ${detailFor(userId)}
     where shifts.id = ${shiftId} and shifts.agency_id = ${agencyId}
-      and (shifts.status = 'open' or ${belongsTo(userId)}
+      and (shifts.status = 'open' or shifts.assignee_id = ${userId}
+        or ${wasWorkedAfterChange(userId)}
         or (request.kind, request.status)
           in (('take', 'rejected'), ('release', 'approved')))`);
   return row && withPay(row);

@@ -1,4 +1,3 @@
-import { analyseIfMany } from '../../database/statistics';
 import { freeText, id } from '@rotalight/core/api/fields';
 import type {
   Invitation,
@@ -12,6 +11,7 @@ import { z } from 'zod';
 import { explainConstraints, type Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
 import { andContains } from '../../database/search';
+import { analyseIfMany } from '../../database/statistics';
 import { conflict } from '../refusals';
 import { searchedText, userColumns } from './columns';
 
