@@ -42,9 +42,9 @@ const configSchema = z.strictObject({
   /** With none, alerts go to every coordinator. */
   alertEmails: distinct(email),
   expenseCategories: distinct(shortText).min(1, 'Keep at least one category.'),
-  invoiceAddress: freeText.max(500),
-  invoicePrefix: freeText.max(10),
-  vatNumber: freeText.max(30),
+  invoiceAddress: freeText.max(500, 'Use 500 characters at most.'),
+  invoicePrefix: freeText.max(10, 'Use 10 characters at most.'),
+  vatNumber: freeText.max(30, 'Use 30 characters at most.'),
   vatPercent: decimal.refine(rate => Number(rate) <= 100, 'Use 100 at most.'),
 });
 export type AgencyConfig = z.infer<typeof configSchema>;

@@ -49,8 +49,23 @@ export function invalidFields(fields: Record<string, string>): ApiError {
   return new ApiError(422, { code: 'invalid', message, fields });
 }
 
+/** Plain words for a number's problem, where its schema gives none. */
+const wordNumberProblem: z.core.$ZodErrorMap = issue => {
+  if (
+    issue.code === 'too_small' &&
+    issue.origin === 'number' &&
+    issue.inclusive
+  )
+    return `Enter ${issue.minimum} or more.`;
+  if (issue.code === 'too_big' && issue.origin === 'number' && issue.inclusive)
+    return `Enter ${issue.maximum} at most.`;
+  if (issue.code === 'invalid_type' && issue.expected === 'number')
+    return 'Enter a number.';
+  return undefined;
+};
+
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown) {
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(input, { error: wordNumberProblem });
   if (result.success) return result.data;
 
   const fields = new Map<string, string>();

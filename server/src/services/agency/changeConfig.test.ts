@@ -34,6 +34,20 @@ test('a label with a bad placeholder is refused by name', async () => {
   assert.deepEqual(Object.keys(body.fields), ['labels.schedule']);
 });
 
+test('a setting past its limit is refused in plain words', async () => {
+  const { coordinator } = await anAgency(server);
+  const { body } = await coordinator.patch('/admin/config', {
+    geofenceDefaultM: 1,
+    minRestHours: 99,
+    invoicePrefix: 'HARBOURSIDE-',
+  });
+  assert.deepEqual(body.fields, {
+    geofenceDefaultM: 'Enter 10 or more.',
+    minRestHours: 'Enter 48 at most.',
+    invoicePrefix: 'Use 10 characters at most.',
+  });
+});
+
 test('one agency’s labels never reach another', async () => {
   const worker = await aWorker(await anAgency(server));
   await anAgency(server, { labels: { schedule: 'Rota' } });
