@@ -1,9 +1,14 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
 const executablePath =
   process.env.CHROMIUM_PATH ??
-  execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  spawnSync('which', ['chromium'], { encoding: 'utf8' }).stdout.trim();
+if (!executablePath) {
+  throw new Error(
+    'There is no chromium on PATH. Install it, or set CHROMIUM_PATH.',
+  );
+}
 
 export default defineConfig({
   testDir: 'src/browserTests',

@@ -126,7 +126,7 @@ export type Documents = {
 };
 
 /** A kind of notification, which Android lets the worker silence by its name. */
-export type NotificationChannel = {
+type NotificationChannel = {
   id: string;
   name: string;
   /** Fills the screen and rings on, as far as the platform allows. */
