@@ -1,5 +1,5 @@
 import { runCommand } from '@rotalight/server/commands/runCommand';
-import { ensureDevDatabase } from './databases';
+import { ensureDevDatabase } from './devDatabase';
 
 // Runs before the watchers start, because they would outlive this failure.
 runCommand(ensureDevDatabase);

@@ -1,10 +1,6 @@
 import { Client, escapeIdentifier } from 'pg';
 import { devEnvironment } from './environment';
 
-export const devDatabase = new URL(devEnvironment.DATABASE_URL).pathname.slice(
-  1,
-);
-
 /** The address of another database on the server that `DATABASE_URL` names. */
 export function databaseUrl(name: string): string {
   const url = new URL(devEnvironment.DATABASE_URL);
@@ -21,9 +17,13 @@ function cannotConnect(cause: Error & { code?: string }): Error {
   );
 }
 
-async function administer(statement: string, values?: string[]) {
+export async function queryOnce(
+  database: string,
+  statement: string,
+  values?: unknown[],
+) {
   const client = new Client({
-    connectionString: databaseUrl('postgres'),
+    connectionString: databaseUrl(database),
     connectionTimeoutMillis: 5000,
   });
   await client.connect().catch((cause: Error) => {
@@ -37,18 +37,15 @@ async function administer(statement: string, values?: string[]) {
 }
 
 export async function createDatabase(name: string, template = 'template0') {
-  await administer(
+  await queryOnce(
+    'postgres',
     `create database ${escapeIdentifier(name)} template ${escapeIdentifier(template)} encoding 'UTF8'`,
   );
 }
 
 export async function dropDatabase(name: string) {
-  await administer(`drop database if exists ${escapeIdentifier(name)}`);
-}
-
-export async function ensureDevDatabase() {
-  const found = await administer('select from pg_database where datname = $1', [
-    devDatabase,
-  ]);
-  if (found.rowCount === 0) await createDatabase(devDatabase);
+  await queryOnce(
+    'postgres',
+    `drop database if exists ${escapeIdentifier(name)}`,
+  );
 }

@@ -1,9 +1,11 @@
 import { rm } from 'node:fs/promises';
 import { runCommand } from '@rotalight/server/commands/runCommand';
-import { devDatabase, dropDatabase } from './databases';
+import { dropDatabase } from './databases';
+import { devDatabase, ensureDevDatabase } from './devDatabase';
 import { devFilesFolder } from './environment';
 
 runCommand(async () => {
+  await ensureDevDatabase();
   await dropDatabase(devDatabase);
   await rm(devFilesFolder, { recursive: true, force: true });
   console.log(

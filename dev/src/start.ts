@@ -7,7 +7,7 @@ import { createDatabase } from '@rotalight/server/database/database';
 import { migrate } from '@rotalight/server/database/migrate';
 import { createPool } from '@rotalight/server/database/pool';
 import { startServer } from '@rotalight/server/startServer';
-import { ensureDevDatabase } from './databases';
+import { ensureDevDatabase } from './devDatabase';
 import { devRoutes } from './devRoutes';
 import { devEnvironment } from './environment';
 import { startMailbox, type ReceivedMail } from './mailbox';

@@ -15,6 +15,8 @@ export async function ensureShiftNow(
   worker: Client,
   terms: Partial<Shift>,
 ) {
+  if (worker.status === 'suspended') return;
+
   const now = clock.now();
   // One that an earlier start made, and that they worked, would overlap.
   await db.run(sql`
