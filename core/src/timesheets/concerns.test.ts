@@ -51,3 +51,18 @@ test('a flag on both the timesheet and the attendance is named once', () => {
     ['clock', 'outside'],
   );
 });
+
+test('a forgotten check-out, signed as it stands, is a concern', () => {
+  assert.deepEqual(
+    concerns({ endAt: at('23:00') }, { checkOutAt: at('23:00') }),
+    ['overtime'],
+  );
+});
+
+test('coming early and leaving a little late is no concern', () => {
+  const [startAt, endAt] = [at('08:30'), at('17:15')];
+  assert.deepEqual(
+    concerns({ startAt, endAt }, { checkInAt: startAt, checkOutAt: endAt }),
+    [],
+  );
+});

@@ -1,8 +1,12 @@
+import { paidMinutes } from '../shifts/pay';
 import { minutesIn } from '../time/dates';
 import type { Timesheet } from './schemas';
 
 /** Workers round their times, and nobody checks in on the dot. */
 const LEEWAY_MIN = 5;
+
+/** A check-in can be half an hour early, and a handover takes a while. */
+const USUAL_EXTRA_MIN = 45;
 
 function isLater(instant?: string | null, than?: string | null): boolean {
   if (!instant || !than) return false;
@@ -25,6 +29,7 @@ export function concernsOf({ shift, flags, ...signed }: Timesheet) {
     isLater(attendance?.checkInAt, signed.startAt) && 'early_start',
     isLater(signed.endAt, attendance?.checkOutAt) && 'late_end',
     isOffRota && 'off_rota',
+    paidMinutes(signed) > paidMinutes(shift) + USUAL_EXTRA_MIN && 'overtime',
     signed.breakMin < shift.breakMin && 'short_break',
   ] as const;
   return [...new Set(concerns)].filter(concern => concern !== false);

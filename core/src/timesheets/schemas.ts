@@ -62,6 +62,7 @@ export const timesheetSchema = signedWork.extend({
   flags: z.array(
     z.enum([
       'no_attendance',
+      'overlaps',
       'rejected_before',
       'signed_early',
       'shift_changed',

@@ -9,6 +9,8 @@ const names: Record<Concern, string> = {
   late_end: 'Later end',
   short_break: 'Shorter break',
   off_rota: 'Outside the shift',
+  overtime: 'Longer than the shift',
+  overlaps: 'Hours claimed twice',
   rejected_before: 'Rejected before',
   signed_early: 'Signed early',
   shift_changed: 'Shift changed',

@@ -23,6 +23,15 @@ export const joinShiftAndSite = sql`
   join shifts on shifts.id = timesheets.shift_id
   join sites on sites.id = shifts.site_id`;
 
+// With its break a timesheet spans 48 hours at most, which narrows the index.
+const overlapsAnother = sql`
+  exists (
+    select from timesheets other
+    where other.user_id = timesheets.user_id and other.shift_id <> timesheets.shift_id
+      and other.status <> 'rejected'
+      and other.start_at > timesheets.start_at - interval '48 hours'
+      and other.start_at < timesheets.end_at and other.end_at > timesheets.start_at)`;
+
 // For `not exists`, PostgreSQL may read every attendance into a hash table.
 const flags = sql`
   array_remove(array[
@@ -30,6 +39,7 @@ const flags = sql`
       select id from attendance
       where shift_id = timesheets.shift_id and user_id = timesheets.user_id
     ) is null then 'no_attendance' end,
+    case when ${overlapsAnother} then 'overlaps' end,
     case when exists (
       select from timesheets earlier
       where earlier.shift_id = timesheets.shift_id and earlier.is_replaced

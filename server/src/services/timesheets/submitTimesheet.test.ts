@@ -157,3 +157,33 @@ test('a wrong clock corrects when it was signed, and not the times signed for', 
   );
   assert.ok(body.flags.includes('clock'));
 });
+
+/** The evening shift starts at 17:00, as the day's ends. */
+async function aDayAndAnEvening(dayEndsAt) {
+  const { agency, worker, shift } = await aPastShift(server);
+  const evening = await aShift(agency, {
+    assigneeId: worker.id,
+    startAt: shift.endAt,
+    endAt: '2027-02-28T21:00:00Z',
+  });
+  const day = await signFor(worker, shift, {
+    endAt: `2027-02-28T${dayEndsAt}:00Z`,
+  });
+  return { agency, day, signEvening: () => signFor(worker, evening) };
+}
+
+test('hours that another timesheet claims too are flagged', async () => {
+  const { signEvening } = await aDayAndAnEvening('21:00');
+  assert.ok((await signEvening()).flags.includes('overlaps'));
+});
+
+test('timesheets whose ends touch don’t overlap', async () => {
+  const { signEvening } = await aDayAndAnEvening('17:00');
+  assert.deepEqual((await signEvening()).flags, ['no_attendance']);
+});
+
+test('a rejected timesheet claims no hours', async () => {
+  const { agency, day, signEvening } = await aDayAndAnEvening('21:00');
+  await reject(agency, day);
+  assert.deepEqual((await signEvening()).flags, ['no_attendance']);
+});
