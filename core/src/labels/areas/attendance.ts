@@ -50,6 +50,8 @@ export const attendanceLabels = {
   'error.wrong_checkpoint': 'Wrong {checkpoint}',
   'error.not_checked_in': 'You are not checked in.',
   'error.reason_required': 'Give a reason, as you are not at the {site}.',
+  'error.already_worked':
+    'You are not checked in, and nobody is watching. You worked this {shift} at its old time, so ask your {agency} to add it again.',
   'error.outside_window':
     'You can {checkIn} from 30 minutes before the start until the end.',
 };

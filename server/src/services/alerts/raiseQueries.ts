@@ -79,11 +79,12 @@ export function raiseNoCheckIn(db: Db, now: Date) {
           and created_at < end_at
           and start_at <= ${addMinutes(now, -safetyTimings.noCheckInAfterMin)}
         for no key update skip locked))
-      returning agency_id, assignee_id as user_id, id as shift_id
+      returning agency_id, assignee_id as user_id, id as shift_id, start_at
     ), troubled as (
       select * from swept where not exists (
         select from attendance
-        where shift_id = swept.shift_id and user_id = swept.user_id)
+        where shift_id = swept.shift_id and user_id = swept.user_id
+          and (check_out_at is null or check_out_at > swept.start_at))
     ) ${raise('no_check_in', now)}`);
 }
 

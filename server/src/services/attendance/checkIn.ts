@@ -5,7 +5,7 @@ import {
 import type { CheckIn } from '@rotalight/core/attendance/schemas';
 import { correctDeviceTime } from '@rotalight/core/time/deviceTime';
 import type { CallerContext } from '../../context';
-import { brokenRule, idTaken, notFound } from '../refusals';
+import { brokenRule, conflict, idTaken, notFound } from '../refusals';
 import {
   insertAttendance,
   selectAssignments,
@@ -86,6 +86,14 @@ export async function checkIn(
 
   // A repeat gets the first check-in, whatever is wrong with the repeat.
   const first = await selectAttendance(db, caller.userId, write.shiftId);
-  if (first) return first;
-  throw assignment ? idTaken() : whyNoneFits(assignments, at);
+  if (!first) throw assignment ? idTaken() : whyNoneFits(assignments, at);
+
+  // Coming back at a moved shift's new time is no repeat, and starts no watch.
+  if (assignment?.isCurrent && first.checkOutAt && first.id !== write.id) {
+    throw conflict(
+      'already_worked',
+      'This shift was worked before it was moved. The agency has to add it again.',
+    );
+  }
+  return first;
 }

@@ -97,7 +97,10 @@ export type Departure = {
   coordinator?: { id: string; note: string };
 };
 
-/** Completes the shift too. Returns nothing unless the worker is checked in. */
+/**
+ * Completes the shift too, unless it was moved and has yet to start. Returns
+ * nothing unless the worker is checked in.
+ */
 export function closeAttendance(
   db: Db,
   {
@@ -120,7 +123,9 @@ export function closeAttendance(
       where shift_id = ${shiftId} and user_id = ${userId} and check_out_at is null
       returning *
     ), completed as (
-      update shifts set status = 'completed'
+      update shifts set status = case
+        when 'shift_changed' = any (flags) and check_out_at <= start_at then 'assigned'
+        else 'completed' end
       from closed
       where shifts.id = closed.shift_id and shifts.assignee_id = closed.user_id
         and shifts.status = 'inProgress'
