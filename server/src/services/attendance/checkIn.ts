@@ -40,10 +40,16 @@ function whyNoneFits(assignments: Assignment[], at: Date) {
       );
 }
 
-/** The agency may have changed its interval while the check-in was queued. */
-function welfareIntervalOf(assignment: Assignment, write: CheckIn) {
-  if (assignment.welfareIntervalMin === null) return null;
-  return write.welfareIntervalMin ?? assignment.welfareIntervalMin;
+/**
+ * A worker is watched at the interval that their phone rings at, though the
+ * agency may since have shortened its own, or may no longer ask for any.
+ */
+function watchFor(write: CheckIn, fitting: Assignment, [newest]: Assignment[]) {
+  const askedMin = fitting.welfareIntervalMin ?? newest?.welfareIntervalMin;
+  return {
+    intervalMin: write.welfareIntervalMin ?? askedMin ?? null,
+    isOutdated: (write.welfareIntervalMin ?? 0) > (askedMin ?? 0),
+  };
 }
 
 export async function checkIn(
@@ -57,8 +63,9 @@ export async function checkIn(
 
   if (assignment) {
     const { insideFence, flags } = judgePosition(assignment, write);
+    const watch = watchFor(write, assignment, assignments);
     if (isClockWrong) flags.push('clock');
-    if (!assignment.isCurrent) flags.push('shift_changed');
+    if (!assignment.isCurrent || watch.isOutdated) flags.push('shift_changed');
 
     const added = await insertAttendance(
       db,
@@ -77,7 +84,7 @@ export async function checkIn(
         insideFence,
         outsideReason: write.outsideReason || null,
         flags,
-        welfareIntervalMin: welfareIntervalOf(assignment, write),
+        welfareIntervalMin: watch.intervalMin,
       },
       now,
     );

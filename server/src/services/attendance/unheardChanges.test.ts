@@ -56,3 +56,32 @@ test('a repeat of the check-in at the old time still gets its record', async () 
   await server.setTime(today('14:00'));
   assert.equal((await checkIn({ id: attendance.id })).id, attendance.id);
 });
+
+test('a phone that asks for checks is watched, though the shift is no longer lone', async () => {
+  const { checkIn } = await aChangedShift({ loneWorker: false });
+  const { welfareIntervalMin, flags } = await checkIn({
+    welfareIntervalMin: 60,
+  });
+  assert.deepEqual([welfareIntervalMin, flags], [60, ['shift_changed']]);
+});
+
+test('a shift that was moved and made lone is watched from its old time', async () => {
+  const { checkIn } = await aChangedShift(
+    { loneWorker: true, startAt: today('10:00') },
+    { loneWorker: false },
+  );
+  assert.equal((await checkIn()).welfareIntervalMin, 60);
+});
+
+test('an interval longer than the agency’s is kept, and flagged', async () => {
+  const { checkIn } = await aLoneShift(server);
+  const { welfareIntervalMin, flags } = await checkIn({
+    welfareIntervalMin: 720,
+  });
+  assert.deepEqual([welfareIntervalMin, flags], [720, ['shift_changed']]);
+});
+
+test('an interval shorter than the agency’s is not flagged', async () => {
+  const { checkIn } = await aLoneShift(server);
+  assert.deepEqual((await checkIn({ welfareIntervalMin: 30 })).flags, []);
+});
