@@ -93,16 +93,20 @@ create table former_assignments (
   site_id uuid not null references sites,
   start_at timestamptz not null,
   end_at timestamptz not null,
-  lone_worker boolean not null
+  lone_worker boolean not null,
+  lat double precision not null,
+  lng double precision not null,
+  geofence_radius_m integer not null
 );
 create index on former_assignments (shift_id, user_id);
 
 create function remember_assignment() returns trigger language plpgsql as $$
 begin
   insert into former_assignments
-    (shift_id, user_id, site_id, start_at, end_at, lone_worker)
-  values
-    (old.id, old.assignee_id, old.site_id, old.start_at, old.end_at, old.lone_worker);
+    (shift_id, user_id, site_id, start_at, end_at, lone_worker, lat, lng, geofence_radius_m)
+  select old.id, old.assignee_id, old.site_id, old.start_at, old.end_at, old.lone_worker,
+    lat, lng, geofence_radius_m
+  from sites where id = old.site_id;
   return null;
 end $$;
 
@@ -115,3 +119,19 @@ create trigger remember_assignment after update on shifts for each row
     )
   )
   execute function remember_assignment();
+
+create function remember_fence() returns trigger language plpgsql as $$
+begin
+  insert into former_assignments
+    (shift_id, user_id, site_id, start_at, end_at, lone_worker, lat, lng, geofence_radius_m)
+  select id, assignee_id, site_id, start_at, end_at, lone_worker,
+    old.lat, old.lng, old.geofence_radius_m
+  from shifts where site_id = old.id and status = 'assigned';
+  return null;
+end $$;
+
+create trigger remember_fence after update on sites for each row
+  when (
+    (old.lat, old.lng, old.geofence_radius_m) <> (new.lat, new.lng, new.geofence_radius_m)
+  )
+  execute function remember_fence();

@@ -16,19 +16,21 @@ export type Assignment = Fence & {
 /** Each way in which the worker has held the shift, newest first. */
 export function selectAssignments(db: Db, userId: string, shiftId: string) {
   return db.many<Assignment>(sql`
-    select held.start_at as "startAt", held.end_at as "endAt", sites.lat, sites.lng,
-      sites.id as "siteId", sites.geofence_radius_m as "geofenceRadiusM",
+    select held.start_at as "startAt", held.end_at as "endAt", sites.id as "siteId",
+      coalesce(held.lat, sites.lat) as lat, coalesce(held.lng, sites.lng) as lng,
+      coalesce(held.geofence_radius_m, sites.geofence_radius_m) as "geofenceRadiusM",
       held.former_id is null as "isCurrent",
       case when held.lone_worker then (
         select (config ->> 'welfareIntervalMin')::int
         from agencies where id = sites.agency_id
       ) end as "welfareIntervalMin"
     from (
-      select null as former_id, site_id, start_at, end_at, lone_worker
+      select null as former_id, site_id, start_at, end_at, lone_worker,
+        null as lat, null as lng, null as geofence_radius_m
       from shifts
       where id = ${shiftId} and assignee_id = ${userId} and status = 'assigned'
       union all
-      select id, site_id, start_at, end_at, lone_worker
+      select id, site_id, start_at, end_at, lone_worker, lat, lng, geofence_radius_m
       from former_assignments
       where shift_id = ${shiftId} and user_id = ${userId}
     ) held

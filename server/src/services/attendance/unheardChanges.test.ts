@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { aCheckIn, today } from '@rotalight/dev/testing/builders';
+import { aCheckIn, places, today } from '@rotalight/dev/testing/builders';
 import { recordFrom } from '@rotalight/dev/testing/client';
 import { aLoneShift, sweepAt } from '@rotalight/dev/testing/safety';
 import { useTestServer } from '@rotalight/dev/testing/useTestServer';
@@ -84,4 +84,26 @@ test('an interval longer than the agency’s is kept, and flagged', async () => 
 test('an interval shorter than the agency’s is not flagged', async () => {
   const { checkIn } = await aLoneShift(server);
   assert.deepEqual((await checkIn({ welfareIntervalMin: 30 })).flags, []);
+});
+
+async function aShiftWhoseFenceShrank() {
+  const lone = await aLoneShift(server);
+  const { id, ...site } = lone.shift.site;
+  await recordFrom(
+    lone.coordinator.put(`/admin/sites/${id}`, {
+      ...site,
+      geofenceRadiusM: 25,
+    }),
+  );
+  return lone;
+}
+
+test('a check-in inside the site’s old fence is stored and flagged', async () => {
+  const { checkIn } = await aShiftWhoseFenceShrank();
+  assert.deepEqual((await checkIn(places.onSite)).flags, ['shift_changed']);
+});
+
+test('a check-in outside both fences still needs a reason', async () => {
+  const { checkIn } = await aShiftWhoseFenceShrank();
+  await assert.rejects(checkIn(places.farAway), /reason_required/);
 });
