@@ -135,3 +135,9 @@ for (const [change, columns] of Object.entries(unheardChanges)) {
     assert.deepEqual(body.items[0].attendance.flags, ['shift_changed']);
   });
 }
+
+test('a phone that is a minute fast can check in as its window opens', async () => {
+  await server.setTime(today('08:29'));
+  const { checkInAt } = await checkInWith({ at: today('08:30') });
+  assert.equal(checkInAt, today('08:29'));
+});

@@ -17,19 +17,14 @@ import {
  * The phone may not have heard that the shift was moved or taken away, so the
  * check-in stands if it fits any assignment that the worker has had.
  */
-function fittingAssignment(
-  assignments: Assignment[],
-  write: CheckIn,
-  at: Date,
-) {
-  const inTime = assignments.filter(each => isInCheckInWindow(each, at));
+function fittingAssignment(inTime: Assignment[], write: CheckIn) {
   const onSite = inTime.find(each => judgePosition(each, write).insideFence);
   return onSite ?? (write.outsideReason ? inTime[0] : undefined);
 }
 
-function whyNoneFits(assignments: Assignment[], at: Date) {
+function whyNoneFits(assignments: Assignment[], inTime: Assignment[]) {
   if (assignments.length === 0) return notFound('shift');
-  return assignments.some(each => isInCheckInWindow(each, at))
+  return inTime.length > 0
     ? brokenRule(
         'reason_required',
         'A check-in from outside the site needs a reason.',
@@ -59,7 +54,12 @@ export async function checkIn(
   const now = clock.now();
   const { at, isClockWrong } = correctDeviceTime(write.at, clockAheadMs, now);
   const assignments = await selectAssignments(db, caller.userId, write.shiftId);
-  const assignment = fittingAssignment(assignments, write, at);
+  // A clock that is only a little fast counts as right, so its window opens early.
+  const times = isClockWrong ? [at] : [at, new Date(write.at)];
+  const inTime = assignments.filter(each =>
+    times.some(time => isInCheckInWindow(each, time)),
+  );
+  const assignment = fittingAssignment(inTime, write);
 
   if (assignment) {
     const { insideFence, flags } = judgePosition(assignment, write);
@@ -93,7 +93,7 @@ export async function checkIn(
 
   // A repeat gets the first check-in, whatever is wrong with the repeat.
   const first = await selectAttendance(db, caller.userId, write.shiftId);
-  if (!first) throw assignment ? idTaken() : whyNoneFits(assignments, at);
+  if (!first) throw assignment ? idTaken() : whyNoneFits(assignments, inTime);
 
   // Coming back at a moved shift's new time is no repeat, and starts no watch.
   if (assignment?.isCurrent && first.checkOutAt && first.id !== write.id) {
