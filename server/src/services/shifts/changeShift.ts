@@ -4,20 +4,21 @@ import {
   type ShiftChange,
 } from '@rotalight/core/shifts/schemas';
 import type { CallerContext } from '../../context';
-import { parseInput } from '../refusals';
+import { conflict, parseInput } from '../refusals';
 import { requireAvailable } from './availability';
 import { editShift, requireUnfinished, saveShift } from './editShift';
 import { notifyHolders } from './notifyHolders';
 
 const TIMES = ['startAt', 'endAt'] as const;
+/** A worker's watch takes these from the check-in. */
+const WATCH_TERMS = ['siteId', 'loneWorker'] as const;
 const HOLDERS_TERMS = [
   ...TIMES,
-  'siteId',
+  ...WATCH_TERMS,
   'role',
   'breakMin',
   'payRate',
   'rateUnit',
-  'loneWorker',
   'notes',
 ] as const;
 
@@ -32,6 +33,12 @@ export function changeShift(
     const saved = await saveShift(tx, shift, terms);
 
     const hasChanged = (term: keyof Shift) => saved[term] !== shift[term];
+    if (shift.status === 'inProgress' && WATCH_TERMS.some(hasChanged)) {
+      throw conflict(
+        'shift_begun',
+        'The worker has checked in, so the site and lone working can’t change. Bring this shift’s end forward, and add another for the rest.',
+      );
+    }
     if (TIMES.some(hasChanged)) await requireAvailable(tx, saved);
     if (HOLDERS_TERMS.some(hasChanged)) {
       await notifyHolders(context, tx, [saved], { kind: 'shift_changed' });

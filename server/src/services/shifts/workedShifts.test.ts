@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { aSite, today } from '@rotalight/dev/testing/builders';
+import { aWatchedShift } from '@rotalight/dev/testing/safety';
+import { useTestServer } from '@rotalight/dev/testing/useTestServer';
+
+const server = useTestServer();
+
+const change = ({ agency, shift }, terms) =>
+  agency.coordinator.patch(`/admin/shifts/${shift.id}`, terms);
+const refusalOf = ({ status, body }) => [status, body.code];
+
+test('a running shift can’t become a lone one', async () => {
+  const running = await aWatchedShift(server, { loneWorker: false });
+  const answer = await change(running, { loneWorker: true });
+  assert.deepEqual(refusalOf(answer), [409, 'shift_begun']);
+});
+
+test('a running shift can’t move to another site', async () => {
+  const running = await aWatchedShift(server);
+  const { id: siteId } = await aSite(running.agency);
+  assert.deepEqual(refusalOf(await change(running, { siteId })), [
+    409,
+    'shift_begun',
+  ]);
+});
+
+test('a running shift can be extended by a form that sends every term', async () => {
+  const running = await aWatchedShift(server);
+  const { siteId, loneWorker } = running.shift;
+  const { body } = await change(running, {
+    siteId,
+    loneWorker,
+    endAt: today('18:00'),
+  });
+  assert.equal(body.endAt, today('18:00'));
+});
