@@ -3,6 +3,7 @@ import { correctDeviceTime } from '@rotalight/core/time/deviceTime';
 import type { CallerContext } from '../../context';
 import { announceIfAlerted } from '../alerts/announce';
 import { notFound } from '../refusals';
+import { lockShift } from '../shifts/queries';
 import { openOwnDueChecks } from '../welfare/openDueChecks';
 import { settleChecks } from '../welfare/queries';
 import {
@@ -16,6 +17,8 @@ import { requireAttendance } from './requireAttendance';
 function depart(context: CallerContext, departure: Departure) {
   const { userId, shiftId, at } = departure;
   return context.db.transaction(async tx => {
+    // The shift and then its attendance, as an edit does, or the two would deadlock.
+    await lockShift(tx, context.caller.agencyId, shiftId);
     await openOwnDueChecks(context, tx, userId, at);
     const closed = await closeAttendance(tx, departure);
     if (!closed) return null;

@@ -35,3 +35,14 @@ test('a running shift can be extended by a form that sends every term', async ()
   });
   assert.equal(body.endAt, today('18:00'));
 });
+
+test('a check-out and a new end at once both get an answer', async () => {
+  for (let round = 0; round < 5; round++) {
+    const running = await aWatchedShift(server);
+    await Promise.all([
+      change(running, { endAt: today('18:00') }),
+      running.checkOut('08:45'),
+    ]);
+  }
+  assert.deepEqual(await server.errors(), []);
+});
