@@ -7,6 +7,7 @@ import {
   places,
   today,
 } from '@rotalight/dev/testing/builders';
+import { recordFrom } from '@rotalight/dev/testing/client';
 import {
   aLoneShift,
   aWatchedShift,
@@ -112,4 +113,20 @@ test('a fresh position replaces the last known one', async () => {
   await server.setTime(fresh.at);
   await lone.worker.post(`/welfare/${id}/position`, aWrite(fresh));
   assert.deepEqual((await lone.alerts('help'))[0].lastPosition, fresh);
+});
+
+test('calls for help and fresh positions at once all get an answer', async () => {
+  const { worker, askForHelp } = await aWatchedShift(server);
+  const { id } = await askForHelp();
+  for (const lat of [51.1, 51.2, 51.3, 51.4, 51.5]) {
+    await Promise.all(
+      [1, 2, 3].flatMap(lng => [
+        worker.post(`/welfare/${id}/respond`, aWrite({ response: 'help' })),
+        recordFrom(
+          worker.post(`/welfare/${id}/position`, aWrite({ lat, lng })),
+        ),
+      ]),
+    );
+  }
+  assert.deepEqual(await server.errors(), []);
 });
