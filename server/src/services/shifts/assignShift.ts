@@ -1,6 +1,5 @@
 import type { CallerContext } from '../../context';
-import { brokenRule, conflict } from '../refusals';
-import { selectUser } from '../staff/queries';
+import { conflict } from '../refusals';
 import { requireAvailable } from './availability';
 import { editShift, reopened, requireUnfinished, saveShift } from './editShift';
 import { notifyHolders } from './notifyHolders';
@@ -21,12 +20,6 @@ export function assignShift(
     if (shift.assigneeId === assigneeId) return shift;
     if (shift.status === 'inProgress') {
       throw conflict('shift_begun', 'The worker has already checked in.');
-    }
-    const worker = assigneeId
-      ? await selectUser(tx, shift.agencyId, assigneeId)
-      : null;
-    if (worker?.status === 'suspended') {
-      throw brokenRule('worker_suspended', 'This worker is suspended.');
     }
 
     const saved = await saveShift(

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { aBlock } from '@rotalight/dev/testing/availability';
 import {
   anAgency,
   anAssignedShift,
@@ -101,5 +102,22 @@ test('a new shift can’t be at another agency’s site', async () => {
   await assert.rejects(
     aShift(await anAgency(server), { siteId: theirs.id }),
     /no such site/,
+  );
+});
+
+test('a shift can’t be added for a suspended worker', async () => {
+  const agency = await anAgency(server);
+  const { id } = await aWorker(agency);
+  await agency.coordinator.patch(`/admin/staff/${id}`, { status: 'suspended' });
+  await assert.rejects(aShift(agency, { assigneeId: id }), /worker_suspended/);
+});
+
+test('a shift can be added over its worker’s unavailable block', async () => {
+  const agency = await anAgency(server);
+  const worker = await aWorker(agency);
+  await aBlock(worker);
+  assert.equal(
+    (await aShift(agency, { assigneeId: worker.id })).status,
+    'assigned',
   );
 });

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@rotalight/core/api/ApiError';
 import type { NewShift } from '@rotalight/core/shifts/schemas';
 import type { CallerContext } from '../../context';
-import { notFound } from '../refusals';
 import { explainShiftConstraints, overlapsShift } from './constraints';
+import { requireActiveHolder } from './editShift';
 import { notifyHolders } from './notifyHolders';
 import { insertShifts, lockWorkers } from './queries';
 
@@ -22,9 +22,8 @@ export function createShifts(context: CallerContext, terms: NewShift[]) {
   const wanted = terms.map(shift => ({ ...shift, id: randomUUID() }));
 
   return db.transaction(async tx => {
-    if (!(await lockWorkers(tx, caller.agencyId, wanted))) {
-      throw notFound('worker');
-    }
+    const statuses = await lockWorkers(tx, caller.agencyId, wanted);
+    for (const shift of wanted) requireActiveHolder(shift, statuses);
     const added = await insertShifts(
       tx,
       caller.agencyId,

@@ -1,8 +1,10 @@
 import type { RotaShift } from '@rotalight/core/shifts/rota';
 import type { Shift, ShiftChange } from '@rotalight/core/shifts/schemas';
+import type { User } from '@rotalight/core/staff/user';
 import type { CallerContext } from '../../context';
 import type { Transaction } from '../../database/database';
-import { conflict, notFound } from '../refusals';
+import { brokenRule, conflict, notFound } from '../refusals';
+import { isSignedFor } from '../timesheets/queries';
 import { explainShiftConstraints } from './constraints';
 import { lockShift, lockWorkers, selectShift, updateShift } from './queries';
 
@@ -24,6 +26,27 @@ export function editShift<Result>(
   });
 }
 
+export function requireActiveHolder(
+  { assigneeId }: Pick<Shift, 'assigneeId'>,
+  statuses: Map<string, User['status']>,
+) {
+  if (!assigneeId) return;
+  if (!statuses.has(assigneeId)) throw notFound('worker');
+  if (statuses.get(assigneeId) === 'suspended') {
+    throw brokenRule('worker_suspended', 'This worker is suspended.');
+  }
+}
+
+/** Or the shift could be paid twice. */
+async function requireUnsigned(tx: Transaction, { id, assigneeId }: Shift) {
+  if (assigneeId && (await isSignedFor(tx, assigneeId, id))) {
+    throw conflict(
+      'shift_signed',
+      'The worker has signed a timesheet for this shift, so it stays theirs unless that is rejected.',
+    );
+  }
+}
+
 /** Refuses a change that would give a worker two shifts at once. */
 export async function saveShift(
   tx: Transaction,
@@ -31,8 +54,10 @@ export async function saveShift(
   change: ShiftChange & Partial<Pick<Shift, 'status' | 'assigneeId'>>,
 ) {
   const changed = { ...shift, ...change };
-  if (!(await lockWorkers(tx, shift.agencyId, [shift, changed]))) {
-    throw notFound('worker');
+  const statuses = await lockWorkers(tx, shift.agencyId, [shift, changed]);
+  if (changed.assigneeId !== shift.assigneeId) {
+    requireActiveHolder(changed, statuses);
+    await requireUnsigned(tx, shift);
   }
   return updateShift(tx, changed).catch(explainShiftConstraints);
 }

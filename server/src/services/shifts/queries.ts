@@ -1,5 +1,6 @@
 import type { RotaShift } from '@rotalight/core/shifts/rota';
 import type { NewShift, Shift } from '@rotalight/core/shifts/schemas';
+import type { User } from '@rotalight/core/staff/user';
 import sql from 'sql-template-tag';
 import type { Db, Transaction } from '../../database/database';
 import { analyseIfMany } from '../../database/statistics';
@@ -21,7 +22,7 @@ export function lockShift(tx: Transaction, agencyId: string, shiftId: string) {
 
 /**
  * Two overlapping shifts given to one worker at once would deadlock. Returns
- * whether each is one of the agency's staff.
+ * the status of each who is one of the agency's staff.
  */
 export async function lockWorkers(
   tx: Transaction,
@@ -29,12 +30,12 @@ export async function lockWorkers(
   shifts: Pick<Shift, 'assigneeId'>[],
 ) {
   const userIds = [...new Set(shifts.flatMap(shift => shift.assigneeId ?? []))];
-  const locked = await tx.run(sql`
-    select from users
+  const locked = await tx.many<Pick<User, 'id' | 'status'>>(sql`
+    select id, status from users
     where id = any (${userIds}) and agency_id = ${agencyId} and role = 'staff'
     order by id
     for no key update`);
-  return locked === userIds.length;
+  return new Map(locked.map(({ id, status }) => [id, status]));
 }
 
 /** Leaves out each shift that overlaps another of its worker's. */

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { aSite, today } from '@rotalight/dev/testing/builders';
+import { aSite, aWorker, today } from '@rotalight/dev/testing/builders';
 import { aWatchedShift } from '@rotalight/dev/testing/safety';
+import { aPastShift, reject, signFor } from '@rotalight/dev/testing/timesheets';
 import { useTestServer } from '@rotalight/dev/testing/useTestServer';
 
 const server = useTestServer();
@@ -45,4 +46,29 @@ test('a check-out and a new end at once both get an answer', async () => {
     ]);
   }
   assert.deepEqual(await server.errors(), []);
+});
+
+async function aSignedShift() {
+  const past = await aPastShift(server);
+  return { ...past, timesheet: await signFor(past.worker, past.shift) };
+}
+
+async function handOn({ agency, shift }) {
+  const { id: assigneeId } = await aWorker(agency);
+  return agency.coordinator.post(`/admin/shifts/${shift.id}/assign`, {
+    assigneeId,
+  });
+}
+
+test('a shift that has been signed for can’t be handed on', async () => {
+  assert.deepEqual(refusalOf(await handOn(await aSignedShift())), [
+    409,
+    'shift_signed',
+  ]);
+});
+
+test('a shift whose timesheet was rejected can be handed on', async () => {
+  const signed = await aSignedShift();
+  await reject(signed.agency, signed.timesheet);
+  assert.equal((await handOn(signed)).status, 200);
 });

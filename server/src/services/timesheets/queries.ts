@@ -33,6 +33,14 @@ export async function hasEverHeld(db: Db, userId: string, shiftId: string) {
   return ways > 0;
 }
 
+export async function isSignedFor(db: Db, userId: string, shiftId: string) {
+  const signed = await db.run(sql`
+    select from timesheets
+    where shift_id = ${shiftId} and user_id = ${userId}
+      and status <> 'rejected' and not is_replaced`);
+  return signed > 0;
+}
+
 export function replaceRejected(db: Db, userId: string, write: NewTimesheet) {
   return db.run(sql`
     update timesheets set is_replaced = true
