@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { minutesIn, type Period } from '../time/dates';
 
 type Work = Period & { breakMin: number };
-type Rate = { payRate: string; rateUnit: 'hour' | 'shift' };
+export type Rate = { payRate: string; rateUnit: 'hour' | 'shift' };
 
 export function paidMinutes(work: Work): number {
   return minutesIn(work) - work.breakMin;

@@ -10,6 +10,7 @@ import { useFormat } from '../../hooks/useAgency';
 import type { List } from '../../hooks/useQueries';
 import { AssignDialog } from './AssignDialog';
 import { CancelShiftDialog } from './CancelShiftDialog';
+import { ChangeRateDialog } from './ChangeRateDialog';
 import { ChangeShiftDialog } from './ChangeShiftDialog';
 
 export const statuses: Record<
@@ -26,7 +27,18 @@ export const statuses: Record<
 
 function ShiftActions({ shift }: { shift: RotaShift }) {
   const { status } = shift;
-  if (status === 'completed' || status === 'cancelled') return null;
+  if (status === 'cancelled') return null;
+  if (status === 'completed') {
+    return (
+      <DialogButton
+        size="xs"
+        variant="light"
+        dialog={<ChangeRateDialog shift={shift} />}
+      >
+        Change rate
+      </DialogButton>
+    );
+  }
   return (
     <>
       {(status === 'open' || status === 'assigned') && (

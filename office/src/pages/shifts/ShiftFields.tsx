@@ -9,22 +9,16 @@ import {
 } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import type { ShiftSeries } from '@rotalight/core/shifts/series';
-import { useAgency } from '../../hooks/useAgency';
+import { RateFields } from './RateFields';
 import { useSites } from './useSites';
 
 export type ShiftValues = Omit<ShiftSeries, 'to' | 'weekdays' | 'headcount'>;
-
-const rateUnits = [
-  { value: 'hour', label: 'By the hour' },
-  { value: 'shift', label: 'For the shift' },
-];
 
 export function ShiftFields<Values extends ShiftValues>({
   form,
 }: {
   form: UseFormReturnType<Values>;
 }) {
-  const { currency } = useAgency();
   const { sites, options } = useSites();
   const { siteId, startTime, endTime } = form.getValues();
   const timeZone = sites.find(site => site.id === siteId)?.timeZone;
@@ -69,17 +63,7 @@ export function ShiftFields<Values extends ShiftValues>({
           required
           {...form.getInputProps('endTime')}
         />
-        <TextInput
-          label={`Rate (${currency})`}
-          inputMode="decimal"
-          required
-          {...form.getInputProps('payRate')}
-        />
-        <NativeSelect
-          label="Paid"
-          data={rateUnits}
-          {...form.getInputProps('rateUnit')}
-        />
+        <RateFields form={form} />
         <NumberInput
           label="Break (minutes)"
           required

@@ -10,6 +10,7 @@ import { editShift, requireUnfinished, saveShift } from './editShift';
 import { notifyHolders } from './notifyHolders';
 
 const TIMES = ['startAt', 'endAt'] as const;
+const RATE = ['payRate', 'rateUnit'] as const;
 /** A worker's watch takes these from the check-in. */
 const WATCH_TERMS = ['siteId', 'loneWorker'] as const;
 const HOLDERS_TERMS = [
@@ -17,10 +18,14 @@ const HOLDERS_TERMS = [
   ...WATCH_TERMS,
   'role',
   'breakMin',
-  'payRate',
-  'rateUnit',
+  ...RATE,
   'notes',
 ] as const;
+
+/** A mistyped rate may come to light only with the timesheet. */
+function isOnlyOfRate(change: ShiftChange) {
+  return Object.keys(change).every(term => RATE.some(each => each === term));
+}
 
 export function changeShift(
   context: CallerContext,
@@ -28,7 +33,7 @@ export function changeShift(
   change: ShiftChange,
 ) {
   return editShift(context, shiftId, async (tx, shift) => {
-    requireUnfinished(shift);
+    if (!isOnlyOfRate(change)) requireUnfinished(shift);
     const terms = parseInput(newShiftSchema, { ...shift, ...change });
     const saved = await saveShift(tx, shift, terms);
 
@@ -41,7 +46,10 @@ export function changeShift(
     }
     if (TIMES.some(hasChanged)) await requireAvailable(tx, saved);
     if (HOLDERS_TERMS.some(hasChanged)) {
-      await notifyHolders(context, tx, [saved], { kind: 'shift_changed' });
+      await notifyHolders(context, tx, [saved], {
+        kind: 'shift_changed',
+        evenIfOver: RATE.some(hasChanged),
+      });
     }
     return saved;
   });

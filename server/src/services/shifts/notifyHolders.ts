@@ -5,16 +5,18 @@ import type { Transaction } from '../../database/database';
 import { notify, type Notice } from '../notifications/notify';
 import { summariseShift } from './summariseShift';
 
+type News = Pick<Notice, 'kind' | 'reason'> & { evenIfOver?: boolean };
+
 /** Tells whoever holds each shift, unless it is over. */
 export async function notifyHolders(
   context: CallerContext,
   tx: Transaction,
   shifts: Shift[],
-  news: Pick<Notice, 'kind' | 'reason'>,
+  { evenIfOver, ...news }: News,
 ) {
   const nowMs = context.clock.now().getTime();
   const notices = shifts.flatMap(shift =>
-    shift.assigneeId && toMs(shift.endAt) > nowMs
+    shift.assigneeId && (evenIfOver || toMs(shift.endAt) > nowMs)
       ? {
           ...news,
           userId: shift.assigneeId,

@@ -72,3 +72,33 @@ test('a shift whose timesheet was rejected can be handed on', async () => {
   await reject(signed.agency, signed.timesheet);
   assert.equal((await handOn(signed)).status, 200);
 });
+
+async function aCompletedShift() {
+  const worked = await aWatchedShift(server, { loneWorker: false });
+  await server.setTime(today('17:00'));
+  await worked.checkOut('17:00');
+  return worked;
+}
+
+test('a completed shift’s rate can be corrected', async () => {
+  const { body } = await change(await aCompletedShift(), { payRate: '15' });
+  assert.equal(body.estimatedPay, '120.00');
+});
+
+test('a completed shift’s times can’t be changed', async () => {
+  const answer = await change(await aCompletedShift(), {
+    payRate: '15',
+    endAt: today('18:00'),
+  });
+  assert.deepEqual(refusalOf(answer), [409, 'shift_closed']);
+});
+
+test('the holder hears of a new rate even after the end', async () => {
+  const signed = await aSignedShift();
+  await change(signed, { payRate: '9' });
+  const { body } = await signed.worker.get('/notifications');
+  assert.deepEqual(
+    body.items.map(({ kind }) => kind),
+    ['shift_changed'],
+  );
+});
