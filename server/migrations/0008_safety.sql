@@ -70,10 +70,13 @@ create table welfare_answers (
 create index on welfare_answers (user_id, check_id);
 create index on welfare_answers (user_id, answered_at);
 
-alter table shifts add is_absence_alerted boolean not null default false;
+alter table shifts
+  add is_absence_alerted boolean not null default false,
+  -- When its worker got it, unless it was entered with them.
+  add assigned_at timestamptz;
 create index on shifts (start_at)
   where lone_worker and status = 'assigned' and not is_absence_alerted
-    and created_at < end_at;
+    and coalesce(assigned_at, created_at) < end_at;
 create index on shifts (agency_id, start_at) include (end_at, assignee_id)
   where lone_worker and status not in ('cancelled', 'completed');
 create index on users (agency_id, id) where phone is null;

@@ -69,15 +69,17 @@ export function raiseNoResponse(db: Db, now: Date) {
     select * from raised`);
 }
 
+/** Whoever gets a shift that has begun has as long to arrive, from then. */
 export function raiseNoCheckIn(db: Db, now: Date) {
+  const overdueAt = addMinutes(now, -safetyTimings.noCheckInAfterMin);
   return db.many<RaisedAlert>(sql`
     with swept as (
       update shifts set is_absence_alerted = true
       where id = any (array(
         select id from shifts
         where lone_worker and status = 'assigned' and not is_absence_alerted
-          and created_at < end_at
-          and start_at <= ${addMinutes(now, -safetyTimings.noCheckInAfterMin)}
+          and coalesce(assigned_at, created_at) < end_at and start_at <= ${overdueAt}
+          and (assigned_at is null or assigned_at <= ${overdueAt})
         for no key update skip locked))
       returning agency_id, assignee_id as user_id, id as shift_id, start_at
     ), troubled as (

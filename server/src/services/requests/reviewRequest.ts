@@ -17,7 +17,7 @@ export async function reviewRequest(
   requestId: string,
   { decision, reason }: Review,
 ) {
-  const { db, caller } = context;
+  const { db, clock, caller } = context;
   const request = await selectRequest(db, caller.agencyId, requestId);
   if (!request) throw notFound('request');
 
@@ -30,7 +30,10 @@ export async function reviewRequest(
     const outcome = outcomes[request.kind][decision];
     if (outcome === 'request_approved') {
       await requireAvailable(tx, shift);
-      await saveShift(tx, shift, { status: 'assigned' });
+      await saveShift(tx, shift, {
+        status: 'assigned',
+        assignedAt: clock.now(),
+      });
     }
     if (outcome === 'request_rejected' || outcome === 'release_approved') {
       await saveShift(tx, shift, reopened);

@@ -20,6 +20,7 @@ export async function acceptShift(context: CallerContext, shiftId: string) {
 
     const taken = await saveShift(tx, shift, {
       assigneeId: userId,
+      assignedAt: now,
       status: shift.needsApproval ? 'requested' : 'assigned',
     });
     await requireAvailable(tx, taken);

@@ -25,7 +25,9 @@ export function assignShift(
     const saved = await saveShift(
       tx,
       shift,
-      assigneeId ? { assigneeId, status: 'assigned' } : reopened,
+      assigneeId
+        ? { assigneeId, status: 'assigned', assignedAt: context.clock.now() }
+        : reopened,
     );
     await requireAvailable(tx, saved);
 

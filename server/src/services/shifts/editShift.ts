@@ -10,6 +10,8 @@ import { lockShift, lockWorkers, selectShift, updateShift } from './queries';
 
 // Every edit locks the shift and then its workers, so that no two deadlock.
 
+type Holding = Pick<Shift, 'status' | 'assigneeId'> & { assignedAt: Date };
+
 export const reopened = { status: 'open', assigneeId: null } as const;
 
 /** Runs an edit in a transaction, on a shift that nobody else can change meanwhile. */
@@ -51,7 +53,7 @@ async function requireUnsigned(tx: Transaction, { id, assigneeId }: Shift) {
 export async function saveShift(
   tx: Transaction,
   shift: Shift,
-  change: ShiftChange & Partial<Pick<Shift, 'status' | 'assigneeId'>>,
+  change: ShiftChange & Partial<Holding>,
 ) {
   const changed = { ...shift, ...change };
   const statuses = await lockWorkers(tx, shift.agencyId, [shift, changed]);

@@ -65,7 +65,10 @@ export async function insertShifts(
   return rows.map(withPay);
 }
 
-export async function updateShift(db: Db, shift: Shift) {
+export async function updateShift(
+  db: Db,
+  shift: Shift & { assignedAt?: Date },
+) {
   const row = await db.one<Row<RotaShift>>(sql`
     with changed as (
       update shifts
@@ -74,7 +77,8 @@ export async function updateShift(db: Db, shift: Shift) {
         break_min = ${shift.breakMin}, pay_rate = ${shift.payRate},
         rate_unit = ${shift.rateUnit}, lone_worker = ${shift.loneWorker},
         needs_approval = ${shift.needsApproval}, notes = ${shift.notes},
-        status = ${shift.status}, assignee_id = ${shift.assigneeId}
+        status = ${shift.status}, assignee_id = ${shift.assigneeId},
+        assigned_at = coalesce(${shift.assignedAt}, assigned_at)
       where id = ${shift.id}
       returning *
     )
