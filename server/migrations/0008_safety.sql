@@ -96,7 +96,7 @@ create trigger expect_arrival_afresh before update on shifts for each row
 
 create function follow_shift_end() returns trigger language plpgsql as $$
 begin
-  update attendance set expected_end_at = new.end_at
+  update attendance set expected_end_at = new.end_at, is_overstay_swept = false
   where shift_id = new.id and user_id = new.assignee_id and check_out_at is null;
   return null;
 end $$;

@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { today } from '@rotalight/dev/testing/builders';
 import { recordFrom } from '@rotalight/dev/testing/client';
-import { aLoneShift, sweepAt } from '@rotalight/dev/testing/safety';
+import {
+  aLoneShift,
+  aWatchedShift,
+  sweepAt,
+} from '@rotalight/dev/testing/safety';
 import { useTestServer } from '@rotalight/dev/testing/useTestServer';
 
 const server = useTestServer();
@@ -34,4 +38,16 @@ test('a shift assigned after it ended raises no alert', async () => {
   );
   await sweepAt(server, '19:00');
   assert.deepEqual(await alerts(), []);
+});
+
+test('an extended shift raises no_check_out again after its new end', async () => {
+  const { coordinator, shift, alerts, acknowledgeAll } =
+    await aWatchedShift(server);
+  await sweepAt(server, '17:30');
+  await acknowledgeAll();
+  await coordinator.patch(`/admin/shifts/${shift.id}`, {
+    endAt: today('19:00'),
+  });
+  await sweepAt(server, '19:30');
+  assert.equal((await alerts('no_check_out')).length, 2);
 });
