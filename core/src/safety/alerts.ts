@@ -41,3 +41,9 @@ export type AlertQuery = z.infer<typeof alertQuerySchema>;
 
 /** What a coordinator found out or did. */
 export const noteSchema = z.object({ note: text });
+
+export const acknowledgementSchema = noteSchema.extend({
+  /** The alert's, as the coordinator saw it. */
+  calledAt: instant.nullish(),
+});
+export type Acknowledgement = z.infer<typeof acknowledgementSchema>;

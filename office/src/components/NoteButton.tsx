@@ -11,6 +11,7 @@ type Props = Omit<ButtonProps, 'children'> & {
   /** What the server calls the words. */
   field: keyof typeof fieldLabels;
   hint: string;
+  onOpen?: () => void;
   action: (words: string) => Promise<unknown>;
 };
 

@@ -1,9 +1,9 @@
 import { idParams } from '@rotalight/core/api/fields';
 import { pageOf } from '@rotalight/core/api/paging';
 import {
+  acknowledgementSchema,
   alertQuerySchema,
   alertSchema,
-  noteSchema,
 } from '@rotalight/core/safety/alerts';
 import { acknowledgeAlert } from '../services/alerts/acknowledgeAlert';
 import { selectAlerts } from '../services/alerts/queries';
@@ -18,10 +18,11 @@ export const list = controller({
 });
 
 export const acknowledge = controller({
-  summary: 'Acknowledge an alert. A second acknowledgement changes nothing.',
+  summary:
+    'Acknowledge an alert, unless help was called after `calledAt`. A second acknowledgement changes nothing.',
   params: idParams,
-  body: noteSchema,
+  body: acknowledgementSchema,
   answer: alertSchema,
   handle: (context, { params, body }) =>
-    acknowledgeAlert(context, params.id, body.note),
+    acknowledgeAlert(context, params.id, body),
 });

@@ -1,10 +1,11 @@
 import { Box, Button, Group, Stack, Text } from '@mantine/core';
+import { hasCode } from '@rotalight/core/api/ApiError';
 import { colors, tones } from '@rotalight/core/look/colors';
 import type { Alert } from '@rotalight/core/safety/alerts';
 import { describeAlert } from '@rotalight/core/safety/describeAlert';
 import { telUrl } from '@rotalight/core/safety/telUrl';
 import { SECOND_MS } from '@rotalight/core/time/dates';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Phone } from 'react-feather';
 import { NoteButton } from '../../components/NoteButton';
 import { useFormat } from '../../hooks/useAgency';
@@ -30,6 +31,22 @@ function OpenAlert({ alert }: { alert: Alert }) {
       : tones.red;
   const look = { variant: 'white', color: 'red' };
 
+  // A call that comes while the note is being typed must not be closed with it.
+  const [calledAt, setCalledAt] = useState(alert.calledAt);
+  const seeLastCall = () => setCalledAt(alert.calledAt);
+
+  async function acknowledge(note: string) {
+    try {
+      await api.post(`/admin/alerts/${alert.id}/acknowledge`, {
+        note,
+        calledAt,
+      });
+    } catch (error) {
+      if (hasCode(error, 'called_again')) seeLastCall();
+      throw error;
+    }
+  }
+
   return (
     <Box role="alert" py="xs" px="md" bg={ground} c={ink}>
       <Group gap="sm">
@@ -52,9 +69,8 @@ function OpenAlert({ alert }: { alert: Alert }) {
           title={`Acknowledge: ${headline}`}
           field="note"
           hint="Say what you found out or did. This stops the sound and the e-mails for everyone."
-          action={note =>
-            api.post(`/admin/alerts/${alert.id}/acknowledge`, { note })
-          }
+          onOpen={seeLastCall}
+          action={acknowledge}
         />
       </Group>
     </Box>

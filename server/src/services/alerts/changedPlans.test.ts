@@ -51,3 +51,32 @@ test('an extended shift raises no_check_out again after its new end', async () =
   await sweepAt(server, '19:30');
   assert.equal((await alerts('no_check_out')).length, 2);
 });
+
+/** Help was called at 08:45 and at 08:50, and the coordinator has seen one of them. */
+async function acknowledgeHavingSeen(time) {
+  const { coordinator, askForHelp, alerts } = await aWatchedShift(server);
+  await askForHelp();
+  await server.setTime(today('08:50'));
+  await askForHelp({ at: today('08:50') });
+  const [{ id }] = await alerts('help');
+  const { status } = await coordinator.post(`/admin/alerts/${id}/acknowledge`, {
+    note: 'Rang her',
+    calledAt: today(time),
+  });
+  const [{ acknowledgedAt }] = await alerts('help');
+  return { status, acknowledgedAt };
+}
+
+test('a call for help that the coordinator hasn’t seen keeps its alert open', async () => {
+  assert.deepEqual(await acknowledgeHavingSeen('08:45'), {
+    status: 409,
+    acknowledgedAt: null,
+  });
+});
+
+test('an alert is acknowledged once its last call has been seen', async () => {
+  assert.deepEqual(await acknowledgeHavingSeen('08:50'), {
+    status: 200,
+    acknowledgedAt: today('08:50'),
+  });
+});
