@@ -185,3 +185,15 @@ test('checking in ends a waiting release', async () => {
   await worker.post('/attendance', aCheckIn(shift));
   assert.deepEqual(await waitingAt(agency, 'release'), []);
 });
+
+test('a declined worker can’t read the notes of what is now a colleague’s shift', async () => {
+  const { agency, worker, shift } = await aRequestedShift(server);
+  const path = `/shifts/${shift.id}`;
+  await declineRequest(agency, shift.request);
+  const { id: assigneeId } = await aWorker(agency);
+  await agency.coordinator.post(`/admin${path}/assign`, { assigneeId });
+  await agency.coordinator.patch(`/admin${path}`, { notes: 'Door code 4711' });
+  const detail = await worker.get(path);
+  const list = await worker.get('/shifts?scope=declined');
+  assert.deepEqual([detail.body.notes, list.body.items[0].notes], ['', '']);
+});

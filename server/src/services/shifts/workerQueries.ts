@@ -52,6 +52,13 @@ function detailFor(userId: string, shifts = sql`shifts`) {
     ) request on true`;
 }
 
+/** Its notes may since have gained a door code, for whoever has it now. */
+function hideNotesIfGone(shift: ShiftDetail): ShiftDetail {
+  const isGone =
+    shift.status === 'cancelled' && !shift.assigneeId && !shift.attendance;
+  return isGone ? { ...shift, notes: '' } : shift;
+}
+
 function wasWorkedAfterChange(userId: string) {
   return sql`shifts.id = any (array(
     select shift_id from attendance
@@ -92,7 +99,7 @@ export async function selectDeclinedShifts(
       and request.kind = 'take' and request.status = 'rejected'
       and shifts.assignee_id is distinct from ${userId} and ${endsAfter(now)}
     ${matching(query)} ${inPage(query)}`);
-  return rows.map(withPay);
+  return rows.map(withPay).map(hideNotesIfGone);
 }
 
 function onOffer(agencyId: string, now: Date) {
@@ -149,5 +156,5 @@ export async function selectShiftDetail(
         or ${wasWorkedAfterChange(userId)}
         or (request.kind, request.status)
           in (('take', 'rejected'), ('release', 'approved')))`);
-  return row && withPay(row);
+  return row && hideNotesIfGone(withPay(row));
 }
