@@ -7,7 +7,8 @@ create table sites (
   address text not null,
   lat double precision not null check (lat between -90 and 90),
   lng double precision not null check (lng between -180 and 180),
-  time_zone text not null,
+  -- Raises on a zone that PostgreSQL lacks, as the rota and the payroll would.
+  time_zone text not null check (timezone(time_zone, timestamptz 'epoch') is not null),
   geofence_radius_m integer not null check (geofence_radius_m > 0),
   unique (id, agency_id)
 );

@@ -3,21 +3,35 @@ import type { SearchQuery } from '@rotalight/core/api/paging';
 import type { Position } from '@rotalight/core/attendance/fence';
 import { hashCheckpointCode } from '@rotalight/core/sites/checkpointCode';
 import type { Checkpoint, NewSite, Site } from '@rotalight/core/sites/schemas';
+import { DatabaseError } from 'pg';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
 import { andContains } from '../../database/search';
+import { invalidFields } from '../refusals';
 import { siteColumns } from './columns';
 
 /** Of a great circle, on the sphere that `metresBetween` measures on. */
 const KM_A_DEGREE = (6371.0088 * Math.PI) / 180;
 
+const INVALID_PARAMETER = '22023';
+
 const sortKey = z.tuple([freeText, id]);
 const checkpointColumns = sql`id, site_id as "siteId", label, code, lat, lng`;
 
+function explainUnknownZone(error: unknown): never {
+  if (error instanceof DatabaseError && error.code === INVALID_PARAMETER) {
+    throw invalidFields({
+      timeZone:
+        'The database doesn’t know this zone. Choose another that keeps the same time.',
+    });
+  }
+  throw error;
+}
+
 export function insertSite(db: Db, agencyId: string, site: NewSite) {
-  return db.one<Site>(sql`
+  const saving = db.one<Site>(sql`
     insert into sites
       (agency_id, name, address, lat, lng, time_zone, geofence_radius_m)
     select id, ${site.name}, ${site.address}, ${site.lat}, ${site.lng},
@@ -25,6 +39,7 @@ export function insertSite(db: Db, agencyId: string, site: NewSite) {
       coalesce(${site.geofenceRadiusM}, (config ->> 'geofenceDefaultM')::int)
     from agencies where id = ${agencyId}
     returning ${siteColumns}`);
+  return saving.catch(explainUnknownZone);
 }
 
 export function selectSite(db: Db, agencyId: string, siteId: string) {
@@ -77,13 +92,14 @@ export function updateSite(
   siteId: string,
   site: NewSite,
 ) {
-  return db.maybeOne<Site>(sql`
+  const saving = db.maybeOne<Site>(sql`
     update sites
     set name = ${site.name}, address = ${site.address}, lat = ${site.lat},
       lng = ${site.lng}, time_zone = ${site.timeZone},
       geofence_radius_m = coalesce(${site.geofenceRadiusM}, geofence_radius_m)
     where id = ${siteId} and agency_id = ${agencyId}
     returning ${siteColumns}`);
+  return saving.catch(explainUnknownZone);
 }
 
 export function selectCheckpoints(db: Db, siteId: string) {

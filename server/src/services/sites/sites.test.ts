@@ -51,3 +51,10 @@ test('a removed checkpoint leaves the site’s shifts', async () => {
   await agency.coordinator.delete(`/admin/checkpoints/${checkpoint.id}`);
   assert.deepEqual((await readShift()).body.checkpoints, []);
 });
+
+test('a zone that Node knows and the database doesn’t is refused', async () => {
+  const adding = aSite(await anAgency(server), {
+    timeZone: 'Canada/East-Saskatchewan',
+  });
+  await assert.rejects(adding, /\(422\).*timeZone/);
+});
