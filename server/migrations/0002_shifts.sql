@@ -51,12 +51,14 @@ create table shifts (
   start_at timestamptz not null,
   end_at timestamptz not null,
   break_min integer not null check (break_min >= 0),
-  pay_rate numeric(11, 2) not null check (pay_rate >= 0),
+  -- It has no fixed scale, and so keeps its currency's number of decimals.
+  pay_rate numeric not null check (pay_rate >= 0),
   rate_unit text not null check (rate_unit in ('hour', 'shift')),
   -- Lets a rate for the whole shift be compared with hourly ones.
   hourly_rate numeric not null generated always as (
     case rate_unit when 'hour' then pay_rate else round(
-      pay_rate * 3600 / (extract(epoch from end_at - start_at) - break_min * 60), 2
+      pay_rate * 3600 / (extract(epoch from end_at - start_at) - break_min * 60),
+      scale(pay_rate)
     ) end
   ) stored,
   status text not null check (status in

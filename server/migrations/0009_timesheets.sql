@@ -16,7 +16,7 @@ create table timesheets (
   reviewed_by uuid references users,
   reviewed_at timestamptz,
   -- Copied from the shift on approval, so that a later change alters no pay.
-  pay_rate numeric(11, 2),
+  pay_rate numeric,
   rate_unit text check (rate_unit in ('hour', 'shift')),
   -- A corrected timesheet stays, so that a late repeat of it is recognised.
   is_replaced boolean not null default false,

@@ -6,11 +6,11 @@ create table pay_records (
   kind text not null check (kind in ('payslip', 'invoice')),
   period_start date not null,
   period_end date not null check (period_end >= period_start),
-  gross numeric(16, 2) not null,
+  gross numeric not null,
   -- Negative when a tax refund outweighs what was taken off.
-  deductions numeric(16, 2) not null,
-  vat numeric(16, 2) check (vat is null or kind = 'invoice'),
-  net numeric(16, 2) not null check (net = gross - deductions + coalesce(vat, 0)),
+  deductions numeric not null,
+  vat numeric check (vat is null or kind = 'invoice'),
+  net numeric not null check (net = gross - deductions + coalesce(vat, 0)),
   -- Not from a sequence, which would leave a gap after every rollback.
   invoice_serial integer check ((invoice_serial is not null) = (kind = 'invoice')),
   invoice_number text check ((invoice_number is not null) = (kind = 'invoice')),

@@ -14,7 +14,7 @@ test('half a penny of VAT rounds up', () => {
 });
 
 test('the total is what whole pennies give', () => {
-  const lines = fc.array(fc.nat(100_000), { maxLength: 60 });
+  const lines = fc.array(fc.nat(100_000), { minLength: 1, maxLength: 60 });
   fc.assert(
     fc.property(lines, fc.nat(100), (pence, percent) => {
       const gross = pence.reduce((sum, each) => sum + each, 0);

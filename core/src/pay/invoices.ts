@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { date, id } from '../api/fields';
 import { checkDateRange } from '../api/paging';
 import { userSchema } from '../staff/user';
+import { decimalsIn, sumOf } from './money';
 
-export const invoicePeriodSchema = z
+const invoicePeriodSchema = z
   .object({ from: date, to: date })
   .superRefine(checkDateRange);
 export type InvoicePeriod = z.infer<typeof invoicePeriodSchema>;
@@ -24,12 +25,6 @@ export const invoiceDueSchema = userSchema
   });
 export type InvoiceDue = z.infer<typeof invoiceDueSchema>;
 
-export function sumOf(amounts: string[]): string {
-  return amounts
-    .reduce((sum, amount) => sum.plus(amount), new Big(0))
-    .toFixed(2);
-}
-
 /** VAT is worked out on the sum of the lines, and rounded once, half up. */
 export function invoiceTotals(amounts: string[], vatPercent: string | null) {
   const gross = sumOf(amounts);
@@ -38,6 +33,6 @@ export function invoiceTotals(amounts: string[], vatPercent: string | null) {
   const vat = new Big(gross)
     .times(vatPercent)
     .div(100)
-    .toFixed(2, Big.roundHalfUp);
+    .toFixed(decimalsIn(gross), Big.roundHalfUp);
   return { gross, vat, net: sumOf([gross, vat]) };
 }

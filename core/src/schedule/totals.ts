@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { sumOf } from '../pay/money';
 import { paidMinutes } from '../shifts/pay';
 import type { Shift } from '../shifts/schemas';
 
@@ -8,8 +8,6 @@ type Paid = Pick<Shift, 'startAt' | 'endAt' | 'breakMin' | 'estimatedPay'>;
 export function totalOf(shifts: Paid[]) {
   return {
     minutes: shifts.reduce((sum, shift) => sum + paidMinutes(shift), 0),
-    pay: shifts
-      .reduce((sum, shift) => sum.plus(shift.estimatedPay), new Big(0))
-      .toFixed(2),
+    pay: sumOf(shifts.map(shift => shift.estimatedPay)),
   };
 }

@@ -24,7 +24,7 @@ test('an hourly rate is paid for the time less the break', () => {
 });
 
 test('a per-shift rate is paid whatever the length', () => {
-  assert.equal(estimatePay(work(95, '80', { rateUnit: 'shift' })), '80.00');
+  assert.equal(estimatePay(work(95, '80.00', { rateUnit: 'shift' })), '80.00');
 });
 
 test('pay is worked from minutes, not from rounded hours', () => {

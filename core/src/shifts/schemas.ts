@@ -24,7 +24,7 @@ export const shiftTerms = z.object({
   role: shortText,
   startAt: instant,
   endAt: instant,
-  payRate: decimal.regex(/^\d+(\.\d\d?)?$/, 'A rate has two decimals at most.'),
+  payRate: decimal,
   rateUnit: z.enum(['hour', 'shift']),
   breakMin: z.int('Enter whole minutes.').min(0, 'Enter 0 or more.'),
   loneWorker: z.boolean(),

@@ -1,10 +1,8 @@
 import Big from 'big.js';
 import type { z } from 'zod';
 import type { LabelKey } from '../labels/defaults';
-import { paidMinutes } from '../shifts/pay';
-import { minutesIn, type Period } from '../time/dates';
-
-type Work = Period & { breakMin: number };
+import { paidMinutes, type Work } from '../shifts/pay';
+import { minutesIn } from '../time/dates';
 
 const MOST_PAID_MINUTES = 24 * 60;
 

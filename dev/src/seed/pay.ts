@@ -1,5 +1,6 @@
 import type { Page } from '@rotalight/core/api/paging';
-import { sumOf, type InvoicePeriod } from '@rotalight/core/pay/invoices';
+import type { InvoicePeriod } from '@rotalight/core/pay/invoices';
+import { sumOf } from '@rotalight/core/pay/money';
 import { fullName } from '@rotalight/core/staff/user';
 import { addDays } from '@rotalight/core/time/dates';
 import { wallClock } from '@rotalight/core/time/zone';

@@ -1,6 +1,6 @@
 import { says } from '@rotalight/core/api/fields';
-import { inCurrencyDecimals } from '@rotalight/core/expenses/amount';
 import type { NewExpense } from '@rotalight/core/expenses/schemas';
+import { inCurrencyDecimals } from '@rotalight/core/pay/money';
 import { correctDeviceTime } from '@rotalight/core/time/deviceTime';
 import { z } from 'zod';
 import type { CallerContext } from '../../context';

@@ -1,5 +1,9 @@
 import type { Agency } from '@rotalight/core/agency/schemas';
 import { says, timeOfDay } from '@rotalight/core/api/fields';
+import {
+  inCurrencyDecimals,
+  isExactInCurrency,
+} from '@rotalight/core/pay/money';
 import { z } from 'zod';
 
 /** A cell that `read` turns into a value, or into null with `advice` on why. */
@@ -61,20 +65,30 @@ export function amountCell({
     style: 'currency',
     currency,
     currencyDisplay: 'narrowSymbol',
-  }).formatToParts(0);
+  }).formatToParts(10_000);
   const symbol =
     parts.find(part => part.type === 'currency')?.value ?? currency;
+  const groupMark = parts.find(part => part.type === 'group')?.value;
+  const example = inCurrencyDecimals({ amount: '1250', currency });
 
   return cell(typed => {
     const digits = typed
       .replace(currency.toLowerCase(), '')
       .replace(symbol.toLowerCase(), '')
       .trim();
-    const [, whole, fraction = '00'] =
-      /^(\d{1,9}|\d{1,3}(?:[ '’]\d{3}){1,2})(?:[.,](\d\d?))?$/.exec(digits) ??
-      /^(\d{1,3}(?:,\d{3}){1,2})\.(\d\d?)$/.exec(digits) ??
-      /^(\d{1,3}(?:\.\d{3}){1,2}),(\d\d?)$/.exec(digits) ??
+    const [, whole, mark, fraction = '0'] =
+      /^(\d{1,9}|\d{1,3}(?:[ '’]\d{3}){1,2})(?:([.,])(\d{1,3}))?$/.exec(
+        digits,
+      ) ??
+      /^(\d{1,3}(?:,\d{3}){1,2})(\.)(\d{1,3})$/.exec(digits) ??
+      /^(\d{1,3}(?:\.\d{3}){1,2})(,)(\d{1,3})$/.exec(digits) ??
       [];
-    return whole && `${whole.replace(/\D/g, '')}.${fraction.padEnd(2, '0')}`;
-  }, `should be an amount in ${currency} with two decimals, like 1250.00.`);
+    if (!whole || (mark === groupMark && fraction.length === 3)) return null;
+
+    const money = {
+      amount: `${whole.replace(/\D/g, '')}.${fraction}`,
+      currency,
+    };
+    return isExactInCurrency(money) ? inCurrencyDecimals(money) : null;
+  }, `should be an amount in ${currency}, like ${example}.`);
 }

@@ -49,7 +49,7 @@ const refusedWith = {
   'no column for: pay rate':
     'site,role,date,start,end\nHarbour House,Porter,2027-04-03,09:00,17:00',
   'more than the header has': `${HEADER}\n${ROW.replace('12.50', '12,50')}`,
-  'with two decimals': `${HEADER}\n${ROW.replace('12.50', '"1,250"')}`,
+  'an amount in GBP, like 1250.00': `${HEADER}\n${ROW.replace('12.50', '"1,250"')}`,
   'never closed': `${HEADER}\n${ROW}\n"${ROW}`,
   'CSV UTF-8': Buffer.from(`${HEADER}\nCafé,Porter`, 'latin1'),
   '20,000 rows': HEADER + `\n${ROW}`.repeat(20_001),

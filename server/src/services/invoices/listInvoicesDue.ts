@@ -1,5 +1,5 @@
 import type { PageQuery } from '@rotalight/core/api/paging';
-import { sumOf } from '@rotalight/core/pay/invoices';
+import { sumOf } from '@rotalight/core/pay/money';
 import { estimatePay } from '@rotalight/core/shifts/pay';
 import type { CallerContext } from '../../context';
 import { toPage } from '../../database/paging';

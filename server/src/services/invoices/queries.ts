@@ -1,6 +1,7 @@
 import { id, text } from '@rotalight/core/api/fields';
 import type { PageQuery } from '@rotalight/core/api/paging';
 import type { InvoiceDue, NewInvoice } from '@rotalight/core/pay/invoices';
+import { inCurrencyDecimals } from '@rotalight/core/pay/money';
 import type { PayRecord } from '@rotalight/core/pay/schemas';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
@@ -64,7 +65,8 @@ export function insertInvoice(db: Db, invoice: Invoice, fileId: string) {
         period_end, gross, deductions, vat, net, invoice_serial, invoice_number,
         document_file_id, created_at)
       values (${invoice.agency.id}, ${invoice.supplier.id}, 'invoice',
-        ${invoice.periodStart}, ${invoice.periodEnd}, ${invoice.gross}, 0,
+        ${invoice.periodStart}, ${invoice.periodEnd}, ${invoice.gross},
+        ${inCurrencyDecimals({ amount: '0', currency: invoice.agency.currency })},
         ${invoice.vat}, ${invoice.net}, ${invoice.serial}, ${invoice.number},
         ${fileId}, ${invoice.issuedAt})
       returning *

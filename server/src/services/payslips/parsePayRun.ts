@@ -1,5 +1,6 @@
 import type { Agency } from '@rotalight/core/agency/schemas';
 import { email, shortText } from '@rotalight/core/api/fields';
+import { decimalsIn } from '@rotalight/core/pay/money';
 import { comparableName, type PayRunRow } from '@rotalight/core/pay/payRuns';
 import Big from 'big.js';
 import { z } from 'zod';
@@ -29,7 +30,7 @@ function cellsFor(agency: Agency) {
   const signedAmount = cell(typed => {
     const size = amount.safeParse(typed.replace(MINUS, '')).data;
     return size && MINUS.test(typed) ? `-${size}` : size;
-  }, `should be an amount in ${agency.currency}, like 66.14 or -12.00.`);
+  }, `should be an amount in ${agency.currency}, with a minus sign for a refund.`);
 
   return z.object({
     email,
@@ -51,7 +52,7 @@ function checkNet({ gross, deductions, net }: PayRunRow) {
   const expected = new Big(gross).minus(deductions);
   if (expected.eq(net)) return;
   throw invalidFields({
-    net: `Gross less deductions is ${expected.toFixed(2)}, not ${net}.`,
+    net: `Gross less deductions is ${expected.toFixed(decimalsIn(net))}, not ${net}.`,
   });
 }
 

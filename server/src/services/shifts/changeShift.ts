@@ -4,10 +4,12 @@ import {
   type ShiftChange,
 } from '@rotalight/core/shifts/schemas';
 import type { CallerContext } from '../../context';
+import { selectAgency } from '../agency/queries';
 import { conflict, parseInput } from '../refusals';
 import { requireAvailable } from './availability';
 import { editShift, requireUnfinished, saveShift } from './editShift';
 import { notifyHolders } from './notifyHolders';
+import { rateIn } from './rateIn';
 
 const TIMES = ['startAt', 'endAt'] as const;
 const RATE = ['payRate', 'rateUnit'] as const;
@@ -35,7 +37,9 @@ export function changeShift(
   return editShift(context, shiftId, async (tx, shift) => {
     if (!isOnlyOfRate(change)) requireUnfinished(shift);
     const terms = parseInput(newShiftSchema, { ...shift, ...change });
-    const saved = await saveShift(tx, shift, terms);
+    const { currency } = await selectAgency(tx, shift.agencyId);
+    const payRate = rateIn(currency, terms.payRate);
+    const saved = await saveShift(tx, shift, { ...terms, payRate });
 
     const hasChanged = (term: keyof Shift) => saved[term] !== shift[term];
     if (shift.status === 'inProgress' && WATCH_TERMS.some(hasChanged)) {

@@ -3,10 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@rotalight/core/api/ApiError';
 import type { NewShift } from '@rotalight/core/shifts/schemas';
 import type { CallerContext } from '../../context';
+import { selectAgency } from '../agency/queries';
 import { explainShiftConstraints, overlapsShift } from './constraints';
 import { requireActiveHolder } from './editShift';
 import { notifyHolders } from './notifyHolders';
 import { insertShifts, lockWorkers } from './queries';
+import { rateIn } from './rateIn';
 
 /** Says which of the new shifts overlap, so that an import can name its rows. */
 export class OverlappingShifts extends ApiError {
@@ -17,9 +19,14 @@ export class OverlappingShifts extends ApiError {
 }
 
 /** Adds all of them or none, in a fixed number of statements. */
-export function createShifts(context: CallerContext, terms: NewShift[]) {
+export async function createShifts(context: CallerContext, terms: NewShift[]) {
   const { db, clock, caller } = context;
-  const wanted = terms.map(shift => ({ ...shift, id: randomUUID() }));
+  const { currency } = await selectAgency(db, caller.agencyId);
+  const wanted = terms.map(shift => ({
+    ...shift,
+    id: randomUUID(),
+    payRate: rateIn(currency, shift.payRate),
+  }));
 
   return db.transaction(async tx => {
     const statuses = await lockWorkers(tx, caller.agencyId, wanted);
