@@ -1,3 +1,4 @@
+import { Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import {
   importTemplates,
@@ -44,6 +45,11 @@ function ImportDialog({ kind }: Props) {
         template={importTemplates[kind]}
         {...form.getInputProps('file')}
       />
+      {kind === 'shifts' && (
+        <Text size="sm" c="dimmed">
+          Every row adds a shift, so import a file only once.
+        </Text>
+      )}
     </FormDialog>
   );
 }

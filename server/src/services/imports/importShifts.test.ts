@@ -101,3 +101,23 @@ test('the template imports as it is', async () => {
     created: 1,
   });
 });
+
+test('a row whose end is its start is refused', async () => {
+  const { body } = await importCsv(
+    `${HEADER}\n${ROW.replace('17:00', '09:00')}`,
+  );
+  assert.deepEqual(Object.keys(body.fields), ['Row 2, end']);
+});
+
+test('a row can name its worker by id', async () => {
+  const agency = await anAgency(server);
+  const worker = await aWorker(agency);
+  await importCsv(`${HEADER},assigneeId\n${ROW},${worker.id}`, agency);
+  assert.equal((await worker.get('/shifts?scope=mine')).body.items.length, 1);
+});
+
+test('a row with the id of another agency’s worker is named', async () => {
+  const { id } = await aWorker(await anAgency(server));
+  const { body } = await importCsv(`${HEADER},assigneeId\n${ROW},${id}`);
+  assert.deepEqual(Object.keys(body.fields), ['Row 2, assigneeId']);
+});

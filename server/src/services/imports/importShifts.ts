@@ -1,14 +1,14 @@
 import { newShiftSchema } from '@rotalight/core/shifts/schemas';
+import { periodOn } from '@rotalight/core/shifts/series';
 import type { Site } from '@rotalight/core/sites/schemas';
-import { addDays } from '@rotalight/core/time/dates';
-import { instantAt } from '@rotalight/core/time/zone';
+import type { User } from '@rotalight/core/staff/user';
 import type { CallerContext } from '../../context';
 import { selectAgency } from '../agency/queries';
 import { invalidFields, parseInput } from '../refusals';
 import { createShifts, OverlappingShifts } from '../shifts/createShifts';
 import { selectSites } from '../sites/queries';
-import { selectUsersByEmail } from '../staff/queries';
-import { openCsv } from './openCsv';
+import { selectActiveWorkers } from '../staff/queries';
+import { badRows, openCsv } from './openCsv';
 import { shiftLayout } from './shiftLayout';
 
 function siteFinder(sites: Site[]) {
@@ -33,6 +33,33 @@ function siteFinder(sites: Site[]) {
   };
 }
 
+function workerFinder(workers: Pick<User, 'id' | 'email'>[]) {
+  const idsByEmail = new Map(workers.map(({ id, email }) => [email, id]));
+  const ids = new Set(idsByEmail.values());
+
+  return ({
+    workerEmail,
+    assigneeId,
+  }: {
+    workerEmail?: string;
+    assigneeId?: string;
+  }) => {
+    if (workerEmail && !idsByEmail.has(workerEmail))
+      throw invalidFields({
+        workerEmail: 'No active worker has this address.',
+      });
+    if (assigneeId && !ids.has(assigneeId))
+      throw invalidFields({ assigneeId: 'No active worker has this id.' });
+
+    const workerId = workerEmail ? idsByEmail.get(workerEmail) : assigneeId;
+    if (assigneeId && assigneeId !== workerId)
+      throw invalidFields({
+        assigneeId: 'The row’s address is another worker’s.',
+      });
+    return workerId;
+  };
+}
+
 export async function importShifts(context: CallerContext, csv: string) {
   const { db, caller } = context;
   const agency = await selectAgency(db, caller.agencyId);
@@ -41,47 +68,30 @@ export async function importShifts(context: CallerContext, csv: string) {
     shiftLayout(agency),
   );
   const findSite = siteFinder(await selectSites(db, agency.id));
-  const users = await selectUsersByEmail(db, agency.id, typedIn('workerEmail'));
+  const named = [...typedIn('workerEmail'), ...typedIn('assigneeId')];
+  const findWorker = workerFinder(
+    await selectActiveWorkers(db, agency.id, named),
+  );
 
-  const rowNumbers: number[] = [];
+  const rows: { rowNumber: number }[] = [];
   const records = await read((row, rowNumber) => {
-    rowNumbers.push(rowNumber);
+    rows.push({ rowNumber });
     const site = findSite(row.site);
-    const worker = row.workerEmail ? users.get(row.workerEmail) : undefined;
-    if (
-      row.workerEmail &&
-      (worker?.role !== 'staff' || worker.status !== 'active')
-    ) {
-      throw invalidFields({
-        workerEmail: 'No active worker has this address.',
-      });
-    }
-    const endDate = row.endAt > row.startAt ? row.date : addDays(row.date, 1);
+    if (row.endAt === row.startAt)
+      throw invalidFields({ endAt: 'The end is the same as the start.' });
+    const times = { startTime: row.startAt, endTime: row.endAt };
     return parseInput(newShiftSchema, {
       ...row,
+      ...periodOn(row.date, times, site.timeZone),
       siteId: site.id,
-      assigneeId: worker?.id,
-      startAt: instantAt(
-        { date: row.date, time: row.startAt },
-        site.timeZone,
-      ).toISOString(),
-      endAt: instantAt(
-        { date: endDate, time: row.endAt },
-        site.timeZone,
-      ).toISOString(),
+      assigneeId: findWorker(row),
     });
   });
 
   await createShifts(context, records).catch((error: unknown) => {
     if (!(error instanceof OverlappingShifts)) throw error;
-    throw invalidFields(
-      Object.fromEntries(
-        error.indexes.map(index => [
-          `Row ${rowNumbers[index]}, start`,
-          error.message,
-        ]),
-      ),
-    );
+    const overlapping = error.indexes.flatMap(index => rows[index] ?? []);
+    throw badRows(overlapping, 'start', error.message);
   });
   return { created: records.length, ignoredColumns };
 }

@@ -118,3 +118,15 @@ export async function openCsv<Cells extends z.ZodObject>(
     ignoredColumns: ignored.length > 0 ? ignored : undefined,
   };
 }
+
+/** For a problem that shows only once every row has been read. */
+export function badRows(
+  rows: { rowNumber: number }[],
+  column: string,
+  problem: string,
+) {
+  const named = rows
+    .slice(0, MOST_PROBLEMS_NAMED)
+    .map(row => [`Row ${row.rowNumber}, ${column}`, problem] as const);
+  return invalidFields(Object.fromEntries(named));
+}

@@ -1,5 +1,5 @@
 import type { Agency } from '@rotalight/core/agency/schemas';
-import { email, freeText, shortText } from '@rotalight/core/api/fields';
+import { email, freeText, id, shortText } from '@rotalight/core/api/fields';
 import { z } from 'zod';
 import {
   amountCell,
@@ -27,6 +27,7 @@ export function shiftLayout(agency: Agency) {
       loneWorker: yesNoCell.optional(),
       needsApproval: yesNoCell.optional(),
       workerEmail: email.optional(),
+      assigneeId: id.optional(),
       notes: freeText.optional(),
     }),
     aliases: {

@@ -3,10 +3,10 @@ import { describePeriod } from '@rotalight/core/pay/period';
 import type { CallerContext } from '../../context';
 import { explainConstraints } from '../../database/database';
 import { insertRecipients, selectOwnFiles } from '../files/queries';
+import { badRows } from '../imports/openCsv';
 import { notify } from '../notifications/notify';
-import { previewPayRun } from './previewPayRun';
+import { alreadyAdded, previewPayRun } from './previewPayRun';
 import { insertPayslips, type NewPayslip } from './queries';
-import { alreadyAdded, badRows } from './refusals';
 
 async function requirePdfs(
   { db, caller }: CallerContext,

@@ -1,8 +1,13 @@
 import type { CallerContext } from '../../context';
 import { selectAgency } from '../agency/queries';
+import { badRows } from '../imports/openCsv';
+import { conflict } from '../refusals';
 import { parsePayRun } from './parsePayRun';
 import { selectAlreadyAdded } from './queries';
-import { alreadyAdded, badRows } from './refusals';
+
+export function alreadyAdded() {
+  return conflict('already_added', 'This pay run has been added already.');
+}
 
 /** Reads and checks a pay run's CSV, and stores nothing. */
 export async function previewPayRun(

@@ -57,6 +57,18 @@ export async function selectUsersByEmail(
   return new Map(users.map(user => [user.email, user]));
 }
 
+export function selectActiveWorkers(
+  db: Db,
+  agencyId: string,
+  emailsOrIds: string[],
+) {
+  const named = sql`(select lower(unnest(${emailsOrIds}::text[])))`;
+  return db.many<Pick<User, 'id' | 'email'>>(sql`
+    select id, email from users
+    where agency_id = ${agencyId} and role = 'staff' and status = 'active'
+      and (email in ${named} or id::text in ${named})`);
+}
+
 export async function selectUserPage(
   db: Db,
   agencyId: string,
