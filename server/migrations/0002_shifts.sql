@@ -69,6 +69,8 @@ create table shifts (
   notes text not null,
   created_at timestamptz not null,
   check (end_at > start_at),
+  -- Searches by a shift's end rely on this to narrow an index of starts.
+  constraint lasts_a_day_at_most check (end_at - start_at <= interval '25 hours'),
   check (status = 'cancelled' or (status = 'open') = (assignee_id is null)),
   constraint site_is_the_agencys
     foreign key (site_id, agency_id) references sites (id, agency_id),

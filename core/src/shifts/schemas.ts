@@ -13,11 +13,11 @@ import {
 import { checkDateRange, pageQuery } from '../api/paging';
 import { attendanceSchema } from '../attendance/schemas';
 import { siteSchema } from '../sites/schemas';
-import { minutesIn } from '../time/dates';
+import { HOUR_MS, minutesIn, toMs } from '../time/dates';
 import { shiftRequestSchema } from './requests';
 
 // The day on which the clocks go back has 25 hours.
-const LONGEST_DAY_MIN = 25 * 60;
+const LONGEST_DAY_MS = 25 * HOUR_MS;
 
 export const shiftTerms = z.object({
   siteId: id,
@@ -45,7 +45,7 @@ export const newShiftSchema = shiftTerms
     ...says('invalid.endsBefore'),
     abort: true,
   })
-  .refine(shift => minutesIn(shift) <= LONGEST_DAY_MIN, {
+  .refine(shift => toMs(shift.endAt) - toMs(shift.startAt) <= LONGEST_DAY_MS, {
     path: ['endAt'],
     error: 'A shift lasts a day at most.',
   })

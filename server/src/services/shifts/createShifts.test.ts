@@ -121,3 +121,23 @@ test('a shift can be added over its worker’s unavailable block', async () => {
     'assigned',
   );
 });
+
+test('a shift may last 25 hours, and not a second more', async () => {
+  const agency = await anAgency(server);
+  await aShift(agency, { endAt: '2027-03-02T10:00:00Z' });
+  await assert.rejects(
+    aShift(agency, { endAt: '2027-03-02T10:00:01Z' }),
+    /a day at most/,
+  );
+});
+
+test('the database itself holds a shift to 25 hours', async () => {
+  const { id } = await aShift(await anAgency(server));
+  await assert.rejects(
+    server.query(
+      `update shifts set end_at = start_at + interval '26 hours' where id = $1`,
+      [id],
+    ),
+    /lasts_a_day_at_most/,
+  );
+});
