@@ -67,8 +67,6 @@ export const profileItemSchema = z.object({
 export type ProfileItem = z.infer<typeof profileItemSchema>;
 
 export const profileSchema = userSchema.extend({
-  dateOfBirth: date.nullable(),
-  address: addressSchema.nullable(),
   vatNumber: z.string().nullable(),
   items: z.array(profileItemSchema),
 });

@@ -1,14 +1,19 @@
 import { z } from 'zod';
-import { email, id, phone, shortText } from '../api/fields';
+import { date, email, id, phone, shortText } from '../api/fields';
+import { addressSchema } from '../profile/address';
 
 export const userSchema = z.object({
   id,
   agencyId: id,
+  /** The server signs people in itself, so this is their id. */
+  authSubject: z.string(),
   role: z.enum(['staff', 'coordinator']),
   email,
   phone: phone.nullable(),
   firstName: shortText,
   lastName: shortText,
+  dateOfBirth: date.nullable(),
+  address: addressSchema.nullable(),
   employmentType: z.enum(['employee', 'subcontractor']),
   status: z.enum(['active', 'suspended']),
 });

@@ -58,14 +58,18 @@ export function createMemory() {
     config: defaultConfig,
     updatedAt: START_TIME,
   };
+  const userId = randomUUID();
   const user: User = {
-    id: randomUUID(),
+    id: userId,
+    authSubject: userId,
     agencyId: agency.id,
     role: 'staff',
     email: 'ana@example.com',
     phone: null,
     firstName: 'Ana',
     lastName: 'Silva',
+    dateOfBirth: null,
+    address: null,
     employmentType: 'employee',
     status: 'active',
   };

@@ -33,7 +33,7 @@ export function selectInvoicesDue(db: Db, agencyId: string, query: PageQuery) {
 
 export function selectSupplier(db: Db, agencyId: string, userId: string) {
   return db.maybeOne<Supplier>(sql`
-    select ${userColumns}, address, nullif(vat_number, '') as "vatNumber"
+    select ${userColumns}, nullif(vat_number, '') as "vatNumber"
     from users
     where id = ${userId} and agency_id = ${agencyId}
       and employment_type = 'subcontractor'`);

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { anAgency, aWorker } from '@rotalight/dev/testing/builders';
+import { signIn } from '@rotalight/dev/testing/client';
 import { aFile } from '@rotalight/dev/testing/files';
+import { aSubcontractor } from '@rotalight/dev/testing/pay';
 import { anItem } from '@rotalight/dev/testing/profile';
 import { useTestServer } from '@rotalight/dev/testing/useTestServer';
 
@@ -112,3 +114,19 @@ for (const part of ['profile', 'documents', 'bank']) {
     assert.equal((await other.coordinator.get(path)).status, 404);
   });
 }
+
+test('a sign-in’s user has their subject, date of birth and address', async () => {
+  const agency = await anAgency(server);
+  const { id, email } = await aSubcontractor(agency, {
+    dateOfBirth: '1990-05-01',
+  });
+  const { authSubject, dateOfBirth, address } = await signIn(
+    server,
+    email,
+    agency.id,
+  );
+  assert.deepEqual(
+    [authSubject, dateOfBirth, address.city],
+    [id, '1990-05-01', 'Leeds'],
+  );
+});

@@ -16,8 +16,7 @@ const itemColumns = sql`
   ${fileJson} as file`;
 
 const profileColumns = sql`
-  ${userColumns}, date_of_birth as "dateOfBirth", address,
-  vat_number as "vatNumber",
+  ${userColumns}, vat_number as "vatNumber",
   to_json(array(select item from (
     select ${itemColumns} from profile_items
     where user_id = users.id order by position desc) item)) as items`;
