@@ -1,6 +1,7 @@
+import { addDays } from '../time/dates';
 import { dayNumber, occurrenceFinder, type BlockDays } from './days';
 import type { Block } from './schemas';
-import { spanReader } from './spans';
+import { runsPastMidnight, spanReader } from './spans';
 
 type Dates = { from: string; to: string };
 
@@ -27,12 +28,15 @@ export function occurrencesOf(blocks: Block[], dates: Dates) {
   const readSpans = spanReader();
   const occurrences = blocks.flatMap(block => {
     const spanOn = readSpans(block);
-    return runsOfDays(block, !block.startTime, dates).map(run => ({
-      id: block.id,
-      kind: block.kind,
-      startMs: spanOn(run.first).startMs,
-      endMs: spanOn(run.last).endMs,
-    }));
+    const from = addDays(dates.from, runsPastMidnight(block) ? -1 : 0);
+    return runsOfDays(block, !block.startTime, { from, to: dates.to }).map(
+      run => ({
+        id: block.id,
+        kind: block.kind,
+        startMs: spanOn(run.first).startMs,
+        endMs: spanOn(run.last).endMs,
+      }),
+    );
   });
 
   // Clocks that go forward can leave nothing of a short window.

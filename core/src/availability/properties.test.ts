@@ -91,12 +91,16 @@ function expectedSpans({ block, from, to }) {
   const at = (date, time) =>
     instantAt({ date, time: time ?? '00:00' }, block.timeZone).getTime();
 
+  const isOvernight =
+    block.endTime > '00:00' && block.endTime < block.startTime;
+  const first = isOvernight ? addDays(from, -1) : from;
+
   return [dtstart, ...starts]
     .flatMap(start =>
       Array.from({ length }, (_, day) => addDays(start.toISOString(), day)),
     )
     .filter(
-      date => date >= from && date <= to && !block.skippedDates.includes(date),
+      date => date >= first && date <= to && !block.skippedDates.includes(date),
     )
     .map(
       date =>

@@ -65,6 +65,13 @@ export const blockSchema = terms.extend({
 });
 export type Block = z.infer<typeof blockSchema>;
 
+/** The instants are its first occurrence's. */
+export const addedBlockSchema = blockSchema.extend({
+  userId: id,
+  startAt: instant,
+  endAt: instant,
+});
+
 export const blockDayParams = z.object({ id, date });
 export type BlockDay = z.infer<typeof blockDayParams>;
 

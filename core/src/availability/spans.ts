@@ -15,6 +15,11 @@ export function overlaps(one: Span, other: Span): boolean {
   );
 }
 
+export function runsPastMidnight({ startTime, endTime }: BlockTimes): boolean {
+  if (!startTime || !endTime) return false;
+  return endTime > MIDNIGHT && endTime < startTime;
+}
+
 /**
  * `instantAt`, for many times. Asking the zone is slow, so where a week or a
  * day has no clock change, its times are counted from its first midnight.

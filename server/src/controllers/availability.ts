@@ -1,6 +1,7 @@
 import { idParams } from '@rotalight/core/api/fields';
 import { pageOf, pageQuery } from '@rotalight/core/api/paging';
 import {
+  addedBlockSchema,
   blockDayParams,
   blockSchema,
   blockTermsSchema,
@@ -35,7 +36,7 @@ export const add = controller({
   summary:
     'Add a block. Its rule takes FREQ (DAILY, WEEKLY or MONTHLY), INTERVAL, COUNT or UNTIL, WKST, and BYDAY when weekly.',
   body: newBlockSchema,
-  answer: blockSchema,
+  answer: addedBlockSchema,
   handle: ({ db, caller }, { body }) => addBlock(db, caller.userId, body),
 });
 
@@ -57,7 +58,7 @@ export const changeOneDay = controller({
   summary: 'Replace one day of a repeat with a new block',
   params: blockDayParams,
   body: newBlockSchema,
-  answer: blockSchema,
+  answer: addedBlockSchema,
   handle: (context, { params, body }) => replaceDay(context, params, body),
 });
 

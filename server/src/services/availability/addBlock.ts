@@ -1,4 +1,6 @@
+import { dayNumber } from '@rotalight/core/availability/days';
 import type { NewBlock } from '@rotalight/core/availability/schemas';
+import { spanReader } from '@rotalight/core/availability/spans';
 import type { Db } from '../../database/database';
 import { idTaken } from '../refusals';
 import { insertBlock, selectBlock } from './queries';
@@ -8,5 +10,12 @@ export async function addBlock(db: Db, userId: string, block: NewBlock) {
     (await insertBlock(db, userId, block)) ??
     (await selectBlock(db, userId, block.id));
   if (!stored) throw idTaken();
-  return stored;
+
+  const spanOn = spanReader()(stored);
+  return {
+    ...stored,
+    userId,
+    startAt: new Date(spanOn(dayNumber(stored.fromDate)).startMs).toISOString(),
+    endAt: new Date(spanOn(dayNumber(stored.toDate)).endMs).toISOString(),
+  };
 }

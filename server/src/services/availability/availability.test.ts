@@ -187,3 +187,29 @@ test('marking unavailable over an assigned shift leaves it assigned', async () =
   const { body } = await worker.get(`/shifts/${shift.id}`);
   assert.equal(body.status, 'assigned');
 });
+
+test('a new block names its worker and its first occurrence', async () => {
+  const worker = await aWorker(await anAgency(server));
+  const { userId, startAt, endAt } = await aBlock(worker, {
+    fromDate: '2027-08-02',
+    toDate: '2027-08-03',
+  });
+  assert.deepEqual(
+    [userId, startAt, endAt],
+    [worker.id, '2027-08-01T23:00:00.000Z', '2027-08-03T23:00:00.000Z'],
+  );
+});
+
+for (const [endTime, count] of [
+  ['06:00', 1],
+  ['00:00', 0],
+]) {
+  test(`a window from 22:00 to ${endTime} has ${count} occurrence on the next day`, async () => {
+    const worker = await aWorker(await anAgency(server));
+    await aBlock(worker, { startTime: '22:00', endTime });
+    const { body } = await worker.get(
+      '/availability?from=2027-03-02&to=2027-03-02',
+    );
+    assert.equal(body.items.length, count);
+  });
+}

@@ -1,7 +1,7 @@
 import { id } from '@rotalight/core/api/fields';
 import { occurrencesOf } from '@rotalight/core/availability/occurrences';
 import type { OccurrenceQuery } from '@rotalight/core/availability/schemas';
-import { toMs } from '@rotalight/core/time/dates';
+import { addDays, toMs } from '@rotalight/core/time/dates';
 import { z } from 'zod';
 import type { CallerContext } from '../../context';
 import { readCursor, toPage } from '../../database/paging';
@@ -17,7 +17,11 @@ export async function listOccurrences(
     -Infinity,
     '',
   ];
-  const blocks = await selectBlocksReaching(db, caller.userId, query);
+  // The night before may run into the first day.
+  const blocks = await selectBlocksReaching(db, caller.userId, {
+    from: addDays(query.from, -1),
+    to: query.to,
+  });
   const occurrences = occurrencesOf(blocks, query)
     .filter(each =>
       each.startMs === afterMs ? each.id > afterId : each.startMs > afterMs,
