@@ -53,10 +53,15 @@ export const emittedMessageSchema = messageContentSchema.safeExtend({
 });
 export type EmittedMessage = z.infer<typeof emittedMessageSchema>;
 
+/** A message's cursor, or a nextCursor that leads forwards from one. */
+const pageCursor = z
+  .string()
+  .regex(/^(after-)?\d{1,9}$/, 'Use a nextCursor, or the cursor of a message.');
+
 /** With `since`, pages run forwards from it. Without, they run back in time. */
 export const messageQuerySchema = pageQuery.extend({
-  since: cursor.optional(),
-  cursor: cursor.optional(),
+  since: pageCursor.optional(),
+  cursor: pageCursor.optional(),
 });
 export type MessageQuery = z.infer<typeof messageQuerySchema>;
 

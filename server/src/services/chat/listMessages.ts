@@ -4,7 +4,9 @@ import type { CallerContext } from '../../context';
 import { selectMessagesAfter, selectMessagesBefore } from './messageQueries';
 import { readConversation } from './readConversation';
 
-/** Its `nextCursor` is a message's own, so a client can page from any message. */
+const FORWARDS = 'after-';
+
+/** A client can page from any message's cursor. A `nextCursor` keeps its direction. */
 export async function listMessages(
   context: CallerContext,
   conversationId: string,
@@ -12,14 +14,17 @@ export async function listMessages(
 ): Promise<Page<Message>> {
   const { db } = context;
   const { id } = await readConversation(context, conversationId);
-  const rows = since
-    ? await selectMessagesAfter(db, id, cursor ?? since, limit + 1)
-    : await selectMessagesBefore(db, id, cursor, limit + 1);
+  const isForwards = Boolean(since) || cursor?.startsWith(FORWARDS);
+  const from = (cursor ?? since)?.replace(FORWARDS, '');
+  const rows =
+    isForwards && from
+      ? await selectMessagesAfter(db, id, from, limit + 1)
+      : await selectMessagesBefore(db, id, from, limit + 1);
 
   const page = rows.slice(0, limit);
   const edge = rows.length > limit ? page.at(-1) : undefined;
   return {
-    items: since ? page : page.reverse(),
-    nextCursor: edge?.cursor ?? null,
+    items: isForwards ? page : page.reverse(),
+    nextCursor: edge ? (isForwards ? FORWARDS : '') + edge.cursor : null,
   };
 }

@@ -80,7 +80,9 @@ test('somebody else’s message id is refused', async () => {
 test('a cursor that no message could have is refused by name', async () => {
   const { worker, path } = await aChat(server);
   const { body } = await worker.get(`${path}/messages?since=99999999999`);
-  assert.deepEqual(body.fields, { since: 'Use the cursor of a message.' });
+  assert.deepEqual(body.fields, {
+    since: 'Use a nextCursor, or the cursor of a message.',
+  });
 });
 
 test('a photo from the agency opens for its worker and no other', async () => {
@@ -108,3 +110,15 @@ test('a message can’t carry a PDF', async () => {
   });
   assert.equal((await worker.post(`${path}/messages`, write)).status, 422);
 });
+
+for (const parameter of ['cursor', 'since']) {
+  test(`the nextCursor of missed messages, sent alone as ${parameter}, leads forwards`, async () => {
+    const { worker, path, fillWith } = await aChat(server);
+    await fillWith(60);
+    const { nextCursor } = (await worker.get(`${path}/messages?since=1`)).body;
+    const { body } = await worker.get(
+      `${path}/messages?${parameter}=${nextCursor}`,
+    );
+    assert.deepEqual(body.items.map(positionOf), range(52, 60));
+  });
+}
