@@ -11,7 +11,7 @@ import { z } from 'zod';
 import type { Caller } from '../../context';
 import type { Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
-import { linkedShiftJson } from '../shifts/linkedShift';
+import { linkedShiftJson } from '../shifts/columns';
 
 const sortKey = z.tuple([instant, id]);
 const sortKeyOf = (claim: Expense) => [claim.submittedAt, claim.id];

@@ -7,7 +7,7 @@ import type { CallerContext } from '../../context';
 import { selectAgency } from '../agency/queries';
 import { requireOwnFiles } from '../files/requireOwnFiles';
 import { idTaken, parseInput } from '../refusals';
-import { requireLinkableShift } from '../shifts/linkedShift';
+import { requireEverHeld } from '../shifts/requireEverHeld';
 import { insertExpense, selectOwnExpense } from './queries';
 
 // The phone's engine has no list of currencies, so only the server can check.
@@ -22,8 +22,7 @@ async function checkClaim({ db, caller }: CallerContext, claim: NewExpense) {
   parseInput(z.object({ category, currency: knownCurrency }), claim);
 
   await requireOwnFiles(db, caller.userId, [claim.receiptFileId]);
-  if (claim.shiftId)
-    await requireLinkableShift(db, caller.userId, claim.shiftId);
+  if (claim.shiftId) await requireEverHeld(db, caller.userId, claim.shiftId);
 }
 
 export async function submitExpense(context: CallerContext, write: NewExpense) {

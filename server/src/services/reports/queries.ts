@@ -10,7 +10,7 @@ import { z } from 'zod';
 import type { Caller } from '../../context';
 import type { Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
-import { linkedShiftJson } from '../shifts/linkedShift';
+import { linkedShiftJson } from '../shifts/columns';
 
 const sortKey = z.tuple([instant, id]);
 

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { CallerContext } from '../../context';
 import { requireOwnFiles } from '../files/requireOwnFiles';
 import { idTaken, notFound, parseInput } from '../refusals';
-import { requireLinkableShift } from '../shifts/linkedShift';
+import { requireEverHeld } from '../shifts/requireEverHeld';
 import { selectFilledForm } from './formQueries';
 import { insertReport, selectOwnReport } from './queries';
 
@@ -27,8 +27,7 @@ export async function submitReport(
   );
   const fileIds = [...new Set(write.fileIds)];
   await requireOwnFiles(db, caller.userId, fileIds);
-  if (write.shiftId)
-    await requireLinkableShift(db, caller.userId, write.shiftId);
+  if (write.shiftId) await requireEverHeld(db, caller.userId, write.shiftId);
 
   const report = { ...write, formVersion: form.version, answers, fileIds };
   await insertReport(db, caller, report, made);

@@ -31,6 +31,15 @@ export const rotaColumns = sql`
     from users where users.id = shifts.assignee_id) worker
   ) as assignee`;
 
+/** The shift that the row's `shift_id` refers to, as one value, or null. */
+export const linkedShiftJson = sql`(
+  select json_build_object(
+    'id', shifts.id, 'role', shifts.role,
+    'startAt', iso(shifts.start_at), 'endAt', iso(shifts.end_at),
+    'site', json_build_object('name', sites.name, 'timeZone', sites.time_zone))
+  from shifts join sites on sites.id = shifts.site_id
+  where shifts.id = shift_id)`;
+
 export type Row<Record extends Shift> = Omit<Record, 'estimatedPay'>;
 
 export function withPay<Fields extends Row<Shift>>(row: Fields) {

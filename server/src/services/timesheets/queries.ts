@@ -20,19 +20,6 @@ export async function selectTimesheet(db: Db, agencyId: string, id: string) {
   return row && withTotals(row);
 }
 
-/** The phone may not have heard that the shift was cancelled or taken away. */
-export async function hasEverHeld(db: Db, userId: string, shiftId: string) {
-  const ways = await db.run(sql`
-    select from shifts
-    where id = ${shiftId} and assignee_id = ${userId}
-      and status in ('assigned', 'inProgress', 'completed')
-    union all
-    select from former_assignments where shift_id = ${shiftId} and user_id = ${userId}
-    union all
-    select from attendance where shift_id = ${shiftId} and user_id = ${userId}`);
-  return ways > 0;
-}
-
 export async function isSignedFor(db: Db, userId: string, shiftId: string) {
   const signed = await db.run(sql`
     select from timesheets

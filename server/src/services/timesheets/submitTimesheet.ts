@@ -1,14 +1,10 @@
 import { correctDeviceTime } from '@rotalight/core/time/deviceTime';
 import type { NewTimesheet } from '@rotalight/core/timesheets/schemas';
 import type { CallerContext } from '../../context';
-import { conflict, idTaken, notFound } from '../refusals';
+import { conflict, idTaken } from '../refusals';
+import { requireEverHeld } from '../shifts/requireEverHeld';
 import { selectOwnTimesheets } from './listQueries';
-import {
-  hasEverHeld,
-  insertTimesheet,
-  replaceRejected,
-  selectTimesheet,
-} from './queries';
+import { insertTimesheet, replaceRejected, selectTimesheet } from './queries';
 
 export async function submitTimesheet(
   { db, clock, caller, clockAheadMs }: CallerContext,
@@ -16,7 +12,7 @@ export async function submitTimesheet(
 ) {
   const { userId, agencyId } = caller;
   const { shiftId } = write;
-  if (!(await hasEverHeld(db, userId, shiftId))) throw notFound('shift');
+  await requireEverHeld(db, userId, shiftId);
 
   // Only the moment of signing is corrected, never the times signed for.
   const signed = correctDeviceTime(write.at, clockAheadMs, clock.now());

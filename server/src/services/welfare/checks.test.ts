@@ -171,3 +171,12 @@ test('a late “I’m OK” shows with its own time, and leaves the alert open',
   const [{ okAt, acknowledgedAt }] = await lone.alerts();
   assert.deepEqual([okAt, acknowledgedAt], [today('09:47'), null]);
 });
+
+test('the checks of a colleague’s shift are a 404', async () => {
+  const { agency, shift } = await aWatchedShift(server);
+  const colleague = await aWorker(agency);
+  assert.equal(
+    (await colleague.get(`/welfare?shiftId=${shift.id}`)).status,
+    404,
+  );
+});
