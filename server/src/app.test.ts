@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { anAgency, aWorker } from '@rotalight/dev/testing/builders';
 import { useTestServer } from '@rotalight/dev/testing/useTestServer';
 import request from 'supertest';
 
@@ -35,6 +36,11 @@ test('a bad field gets a 422 that names it in words', async () => {
 test('an unknown path gets a 404 in the same shape', async () => {
   const { status, body } = await request(server.url).get('/nowhere');
   assert.deepEqual([status, body.code], [404, 'not_found']);
+});
+
+test('an id in a path that is no id gets a 404', async () => {
+  const worker = await aWorker(await anAgency(server));
+  assert.equal((await worker.get('/shifts/nope')).status, 404);
 });
 
 test('the reference describes a call with the schema that checks it', async () => {

@@ -2,7 +2,7 @@ import { ApiError } from '@rotalight/core/api/ApiError';
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import type { CallerContext, Context } from '../context';
-import { parseInput } from '../services/refusals';
+import { notFound, parseInput } from '../services/refusals';
 
 /** What a call takes and answers. It checks requests and writes `/docs`. */
 export type Contract<
@@ -43,6 +43,16 @@ function parsePart<Schema extends z.ZodType>(
   return (schema && parseInput(schema, part)) as z.output<Schema>;
 }
 
+/** A path that can't be read leads to no record. */
+function parsePath<Schema extends z.ZodType>(
+  schema: Schema | undefined,
+  params: unknown,
+) {
+  const result = schema?.safeParse(params);
+  if (result?.error) throw notFound('record');
+  return result?.data as z.output<Schema>;
+}
+
 function controllerGiven<Given>() {
   return <
     Params extends z.ZodObject,
@@ -68,7 +78,7 @@ function controllerGiven<Given>() {
       response.setHeader('Cache-Control', 'no-store');
 
       const answer = await handle(context, {
-        params: parsePart(contract.params, request.params),
+        params: parsePath(contract.params, request.params),
         query: parsePart(contract.query, request.query),
         body: parsePart(contract.body, request.body),
         request,
