@@ -1,4 +1,6 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { ApiError } from '@rotalight/core/api/ApiError';
 import express, { Router } from 'express';
 
 const built = path.join(__dirname, '../../../office/dist');
@@ -13,7 +15,11 @@ export function officeRouter(): Router {
         maxAge: '1y',
       }),
     )
-    .get('/{:page}', (_request, response) =>
-      response.sendFile('index.html', { root: built }),
-    );
+    .get('/{:page}', (_request, response) => {
+      if (!existsSync(built)) {
+        const message = 'The office is not built. Run "npm run build".';
+        throw new ApiError(404, { code: 'not_found', message });
+      }
+      response.sendFile('index.html', { root: built });
+    });
 }
