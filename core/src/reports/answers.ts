@@ -9,6 +9,21 @@ export const answersSchema = z.record(fieldKey, z.string().nullable());
 export type Answers = z.infer<typeof answersSchema>;
 type Answer = Answers[string];
 
+/** A script may send a number or a boolean where the phone sends text. */
+export const sentAnswersSchema = z.record(
+  fieldKey,
+  z
+    .union(
+      [
+        z.string(),
+        z.number().transform(String),
+        z.boolean().transform(isYes => (isYes ? 'yes' : 'no')),
+      ],
+      'Answer with text, a number, true or false.',
+    )
+    .nullable(),
+);
+
 export const yesAndNo = ['yes', 'no'] as const;
 
 /** Unlike money, a reading can be below zero. */

@@ -4,7 +4,7 @@ import { pageQuery } from '../api/paging';
 import { fileSchema } from '../files/schemas';
 import { linkedShiftSchema } from '../shifts/linkedShift';
 import { userSchema } from '../staff/user';
-import { answersSchema } from './answers';
+import { answersSchema, sentAnswersSchema } from './answers';
 import { formDesignSchema, formVersion } from './forms';
 
 export const MOST_REPORT_FILES = 10;
@@ -14,7 +14,7 @@ export const newReportSchema = queuedWrite.extend({
   /** The version that was filled in. Without it, the one in use at `at`. */
   formVersion: formVersion.nullish(),
   shiftId: id.nullish(),
-  answers: answersSchema,
+  answers: sentAnswersSchema,
   fileIds: z
     .array(id)
     .max(MOST_REPORT_FILES, `Attach ${MOST_REPORT_FILES} files at most.`)

@@ -138,3 +138,17 @@ test('a coordinator pages through one form’s reports, newest first', async () 
   const rest = await coordinator.get(`${path}&cursor=${first.nextCursor}`);
   assert.deepEqual([...first.items, ...rest.body.items], [newer, older]);
 });
+
+test('a number and a boolean are taken as answers', async () => {
+  const agency = await anAgency(server);
+  const form = await aReportForm(agency, {
+    fields: [
+      { key: 'doors', label: 'Doors', type: 'number', required: true },
+      { key: 'locked', label: 'Locked?', type: 'yesNo', required: true },
+    ],
+  });
+  const { answers } = await aReport(await aWorker(agency), form, {
+    answers: { doors: 0, locked: false },
+  });
+  assert.deepEqual(answers, { doors: '0', locked: 'no' });
+});
