@@ -43,6 +43,15 @@ test('an id in a path that is no id gets a 404', async () => {
   assert.equal((await worker.get('/shifts/nope')).status, 404);
 });
 
+test('a page holds 200 rows at most', async () => {
+  const worker = await aWorker(await anAgency(server));
+  assert.equal((await worker.get('/shifts?limit=200')).status, 200);
+  assert.match(
+    (await worker.get('/shifts?limit=201')).body.fields.limit,
+    /200 rows/,
+  );
+});
+
 test('the reference describes a call with the schema that checks it', async () => {
   const { body } = await request(server.url).get('/docs/openapi.json');
   const { content } = body.paths['/attendance/check-out'].post.requestBody;

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { anAgency, aWorker } from '@rotalight/dev/testing/builders';
+import { anAgency, aShift, aWorker } from '@rotalight/dev/testing/builders';
+import { aMessage, latestConversationOf } from '@rotalight/dev/testing/chat';
+import { anExpense } from '@rotalight/dev/testing/expenses';
+import { aReport, aReportForm } from '@rotalight/dev/testing/reports';
+import { signFor } from '@rotalight/dev/testing/timesheets';
 import { useTestServer } from '@rotalight/dev/testing/useTestServer';
 
 const server = useTestServer();
@@ -59,3 +63,18 @@ test('staff are not given the alert addresses', async () => {
   const worker = await aWorker(agency);
   assert.deepEqual((await worker.get('/config')).body.config.alertEmails, []);
 });
+
+const queuedWrites = {
+  timesheet: async (agency, worker) =>
+    signFor(worker, await aShift(agency, { assigneeId: worker.id })),
+  expense: (_agency, worker) => anExpense(worker),
+  report: async (agency, worker) => aReport(worker, await aReportForm(agency)),
+  message: async (_agency, worker) =>
+    aMessage(worker, (await latestConversationOf(worker)).id, 'Hello'),
+};
+for (const [kind, send] of Object.entries(queuedWrites)) {
+  test(`a queued ${kind} is taken though its module is off`, async () => {
+    const agency = await anAgency(server, { enabledModules: [] });
+    await assert.doesNotReject(send(agency, await aWorker(agency)));
+  });
+}

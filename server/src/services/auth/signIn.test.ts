@@ -101,3 +101,13 @@ test('a worker cannot make a coordinator’s call', async () => {
   const { status, body } = await worker.patch('/admin/config', {});
   assert.deepEqual([status, body.code], [403, 'forbidden']);
 });
+
+test('a code is stored hashed', async () => {
+  const { email } = await aWorker(await anAgency(server));
+  const code = await askForCode(server, email);
+  const [{ code_hash: stored }] = await server.query(
+    'select code_hash from sign_in_codes where email = $1 order by id desc',
+    [email],
+  );
+  assert.deepEqual([stored.length, stored.includes(code)], [32, false]);
+});
