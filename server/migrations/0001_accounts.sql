@@ -27,8 +27,10 @@ create table users (
   unique (id, agency_id)
 );
 create index on users (agency_id, role, last_name, first_name, id);
+-- A list of pending entries would make the planner pass this index over.
 create index on users
-  using gin ((first_name || ' ' || last_name || ' ' || email) gin_trgm_ops);
+  using gin ((first_name || ' ' || last_name || ' ' || email) gin_trgm_ops)
+  with (fastupdate = off);
 
 -- Kept for unknown addresses too, so that every address meets the same limit.
 create table sign_in_codes (

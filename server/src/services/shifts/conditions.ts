@@ -21,11 +21,14 @@ export function endsAfter(now: Date) {
 /** A worker's query, with the sites that its distance comes to. */
 export type ShiftSearch = ShiftQuery & { siteIds?: string[] };
 
-/** A few sites' shifts are best found by site, and many sites' by start. */
+/**
+ * A few sites' shifts are best found by site, and many sites' by start. `is true`
+ * keeps the planner from making a join of the second.
+ */
 function isAtOneOf(siteIds: string[]) {
   return siteIds.length <= FEW_SITES
     ? sql`shifts.site_id = any (${siteIds})`
-    : sql`array_position(${siteIds}::uuid[], shifts.site_id) is not null`;
+    : sql`(shifts.site_id in (select unnest(${siteIds}::uuid[]))) is true`;
 }
 
 export function matching(search: ShiftSearch) {
