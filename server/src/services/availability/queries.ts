@@ -15,6 +15,7 @@ import type { Db, Transaction } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
 
 type Dates = { from: string; to: string };
+export type BlockTiming = BlockDays & BlockTimes;
 
 const sortKey = z.tuple([date, id]);
 
@@ -45,10 +46,14 @@ function reaches({ from, to }: Dates) {
 }
 
 /** One id, and not a list of one, so that PostgreSQL plans this only once. */
-export function selectUnavailableBlocks(db: Db, userId: string, dates: Dates) {
-  return db.many<BlockDays & BlockTimes>(sql`
+export function unavailableBlocks(userId: string, dates: Dates) {
+  return sql`
     select ${timingColumns} from availability_blocks
-    where user_id = ${userId} and kind = 'unavailable' and ${reaches(dates)}`);
+    where user_id = ${userId} and kind = 'unavailable' and ${reaches(dates)}`;
+}
+
+export function selectUnavailableBlocks(db: Db, userId: string, dates: Dates) {
+  return db.many<BlockTiming>(unavailableBlocks(userId, dates));
 }
 
 export function selectUnavailableBlocksOfMany(
@@ -56,7 +61,7 @@ export function selectUnavailableBlocksOfMany(
   userIds: string[],
   dates: Dates,
 ) {
-  return db.many<BlockDays & BlockTimes & { userId: string }>(sql`
+  return db.many<BlockTiming & { userId: string }>(sql`
     select user_id as "userId", ${timingColumns} from availability_blocks
     where user_id = any (${userIds}) and kind = 'unavailable'
       and ${reaches(dates)}`);

@@ -9,27 +9,25 @@ import {
   selectUnavailableBlocksOfMany,
 } from './queries';
 
-function datesAround(periods: Period[]) {
-  const start = Math.min(...periods.map(period => toMs(period.startAt)));
-  const end = Math.max(...periods.map(period => toMs(period.endAt)));
+function datesAround({ startAt, endAt }: Period) {
   return {
-    from: addDays(new Date(start).toISOString(), -REACH_DAYS.before),
-    to: addDays(new Date(end).toISOString(), REACH_DAYS.after),
+    from: addDays(new Date(startAt).toISOString(), -REACH_DAYS.before),
+    to: addDays(new Date(endAt).toISOString(), REACH_DAYS.after),
   };
 }
 
-/** Those of the shifts that meet one of the worker's unavailable blocks. */
-export async function findUnavailableShifts<Shift extends Period>(
+/** The worker's unavailable blocks that might meet any of the shifts. */
+export async function findBlocksAround(
   db: Db,
   userId: string,
-  shifts: Shift[],
-): Promise<Set<Shift>> {
-  if (shifts.length === 0) return new Set();
-  const blocks = await selectUnavailableBlocks(db, userId, datesAround(shifts));
-  if (blocks.length === 0) return new Set();
-
-  const blocksOver = overlapFinder(blocks);
-  return new Set(shifts.filter(shift => blocksOver(shift).length > 0));
+  shifts: Period[],
+) {
+  if (shifts.length === 0) return [];
+  const startAt = new Date(
+    Math.min(...shifts.map(shift => toMs(shift.startAt))),
+  );
+  const endAt = new Date(Math.max(...shifts.map(shift => toMs(shift.endAt))));
+  return selectUnavailableBlocks(db, userId, datesAround({ startAt, endAt }));
 }
 
 /** The ids of those workers who have an unavailable block over the shift. */
@@ -41,7 +39,7 @@ export async function findUnavailableWorkers(
   const blocks = await selectUnavailableBlocksOfMany(
     db,
     userIds,
-    datesAround([shift]),
+    datesAround(shift),
   );
   return new Set(overlapFinder(blocks)(shift).map(block => block.userId));
 }

@@ -101,7 +101,7 @@ test('a full page with 50 repeating blocks takes no more statements than one shi
     await aShift(agency, { siteId });
     await aBlock(worker, { rrule: 'FREQ=WEEKLY' });
   }
-  assert.deepEqual([forOne, await countStatements(worker, find)], [2, 2]);
+  assert.deepEqual([forOne, await countStatements(worker, find)], [1, 1]);
 });
 
 test('a distance that takes in many sites still leaves out a far one', async () => {

@@ -1,37 +1,42 @@
 import type { Shift, ShiftQuery } from '@rotalight/core/shifts/schemas';
 import type { CallerContext } from '../../context';
 import { selectSiteIdsNear } from '../sites/queries';
-import { markUnavailable } from './availability';
-import { toShiftPage } from './conditions';
+import { applyBlocks, markUnavailable } from './availability';
+import { toShiftPage, type ShiftSearch } from './conditions';
 import {
   selectDeclinedShifts,
   selectOpenShifts,
   selectOwnShifts,
 } from './workerQueries';
 
-const selectors = {
-  open: selectOpenShifts,
-  mine: selectOwnShifts,
-  declined: selectDeclinedShifts,
-};
-
-export async function listShifts(
+async function findShifts(
   { db, clock, caller }: CallerContext,
-  query: ShiftQuery,
-) {
-  const { scope, withinKm } = query;
-  const siteIds = withinKm
-    ? await selectSiteIdsNear(db, caller.agencyId, query, withinKm)
+  search: ShiftSearch,
+): Promise<Shift[]> {
+  if (search.scope === 'mine') return selectOwnShifts(db, caller, search);
+
+  if (search.scope === 'open') {
+    const { shifts, blocks } = await selectOpenShifts(
+      db,
+      caller,
+      search,
+      clock.now(),
+    );
+    applyBlocks(blocks, shifts);
+    return shifts;
+  }
+
+  const declined = await selectDeclinedShifts(db, caller, search, clock.now());
+  await markUnavailable(db, caller.userId, declined);
+  return declined;
+}
+
+export async function listShifts(context: CallerContext, query: ShiftQuery) {
+  const { db, caller } = context;
+  const siteIds = query.withinKm
+    ? await selectSiteIdsNear(db, caller.agencyId, query, query.withinKm)
     : undefined;
   if (siteIds?.length === 0) return { items: [], nextCursor: null };
 
-  const shifts = await selectors[scope](
-    db,
-    caller,
-    { ...query, siteIds },
-    clock.now(),
-  );
-  const page = toShiftPage<Shift>(shifts, query);
-  await markUnavailable(db, caller.userId, page.items);
-  return page;
+  return toShiftPage(await findShifts(context, { ...query, siteIds }), query);
 }

@@ -1,14 +1,17 @@
 import { limits } from '@rotalight/core/api/limits';
+import { REACH_DAYS } from '@rotalight/core/availability/overlap';
 import type {
   FilterChoices,
   Shift,
   ShiftDetail,
 } from '@rotalight/core/shifts/schemas';
+import { addDays } from '@rotalight/core/time/dates';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Caller } from '../../context';
+import { asJson } from '../../database/asJson';
 import type { Db } from '../../database/database';
-import { selectAsJson } from '../../database/selectAsJson';
 import { attendanceColumns } from '../attendance/columns';
+import { unavailableBlocks, type BlockTiming } from '../availability/queries';
 import { requestColumns } from '../requests/columns';
 import { shiftColumns, withPay, type Row } from './columns';
 import { endsAfter, inPage, matching, type ShiftSearch } from './conditions';
@@ -81,7 +84,9 @@ export async function selectOwnShifts(
     ${pageWhere(sql`assignee_id is distinct from ${userId} and ${wasWorkedAfterChange(userId)}`, query)}
   ) shifts`;
   const page = sql`${detailFor(userId, own)} ${inPage({ limit: query.limit })}`;
-  const rows = await selectAsJson<Row<ShiftDetail>>(db, page);
+  const { rows } = await db.one<{ rows: Row<ShiftDetail>[] }>(
+    sql`select ${asJson(page)} as rows`,
+  );
   return rows.map(withPay);
 }
 
@@ -107,6 +112,7 @@ function onOffer(agencyId: string, now: Date) {
     and ${endsAfter(now)}`;
 }
 
+/** With the worker's unavailable blocks, which spares this call a statement. */
 export async function selectOpenShifts(
   db: Db,
   { agencyId, userId }: Caller,
@@ -119,8 +125,15 @@ export async function selectOpenShifts(
       ${blockedReasonFor(userId)}
     from ${pageWhere(isOffered, query)} shifts join sites on sites.id = shifts.site_id
     order by shifts.start_at, shifts.id`;
-  const rows = await selectAsJson<Row<Shift>>(db, page);
-  return rows.map(withPay);
+  // A shift that is still on offer began two dates ago at most.
+  const from = addDays(now.toISOString(), -2 - REACH_DAYS.before);
+  const { rows, blocks } = await db.one<{
+    rows: Row<Shift>[];
+    blocks: BlockTiming[];
+  }>(sql`
+    select ${asJson(page)} as rows,
+      ${asJson(unavailableBlocks(userId, { from, to: 'infinity' }))} as blocks`);
+  return { shifts: rows.map(withPay), blocks };
 }
 
 /** Steps through an index from one value to the next, as `distinct` would read every shift. */
