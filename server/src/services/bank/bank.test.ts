@@ -152,3 +152,9 @@ test('another agency can neither see nor confirm a change', async () => {
   assert.equal((await other.reveal(change)).status, 404);
   assert.equal((await other.review(change, 'approved')).status, 404);
 });
+
+test('a repeated confirmation gets the account, still active', async () => {
+  const { agency, worker, review } = await setUp();
+  const active = await anActiveAccount(agency, worker);
+  assert.deepEqual((await review(active, 'approved')).body, active);
+});

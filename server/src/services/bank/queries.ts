@@ -22,6 +22,8 @@ type EncryptedChange = Omit<BankChange, 'accountNumber'> & {
 
 const idKey = z.tuple([id]);
 
+export const statusAfter = { approved: 'active', rejected: 'rejected' };
+
 const bankColumns = sql`
   bank.id, bank.user_id as "userId", bank.account_name as "accountName",
   bank.sort_code_or_routing as "sortCodeOrRouting",
@@ -59,6 +61,12 @@ export function selectPendingChanges(
     limit ${limit + 1}`);
 }
 
+export function selectChange(db: Db, agencyId: string, bankId: string) {
+  return db.maybeOne<BankDetails>(sql`
+    select ${bankColumns} from bank_details bank
+    where id = ${bankId} and agency_id = ${agencyId}`);
+}
+
 export function markReplaced(
   db: Db,
   userId: string,
@@ -94,7 +102,7 @@ export function decideChange(
 ) {
   return db.maybeOne<BankDetails>(sql`
     update bank_details bank
-    set status = ${review.decision === 'approved' ? 'active' : 'rejected'},
+    set status = ${statusAfter[review.decision]},
       reviewer_note = ${review.reason || null}, reviewed_by = ${reviewerId},
       reviewed_at = ${now}
     where id = ${bankId} and status = 'pending'

@@ -3,7 +3,12 @@ import type { CallerContext } from '../../context';
 import { notify } from '../notifications/notify';
 import { lockWorker } from '../profile/queries';
 import { conflict, notFound } from '../refusals';
-import { decideChange, markReplaced, selectStoredNumber } from './queries';
+import {
+  decideChange,
+  markReplaced,
+  selectChange,
+  statusAfter,
+} from './queries';
 
 export async function reviewBankChange(
   context: CallerContext,
@@ -11,8 +16,9 @@ export async function reviewBankChange(
   review: Review,
 ) {
   const { db, clock, caller } = context;
-  const stored = await selectStoredNumber(db, caller.agencyId, bankId);
+  const stored = await selectChange(db, caller.agencyId, bankId);
   if (!stored) throw notFound('bank change');
+  if (stored.status === statusAfter[review.decision]) return stored;
   const { userId } = stored;
 
   return db.transaction(async tx => {

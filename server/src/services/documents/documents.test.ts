@@ -151,3 +151,9 @@ test('a qualification that was taken again is not listed as expiring', async () 
   await anItem(worker, { title: 'First Aid', validTo: '2030-02-01' });
   assert.deepEqual(await expiring(), []);
 });
+
+test('a repeated decision gets the stored document', async () => {
+  const { agency, worker, review } = await setUp();
+  const document = await aVerifiedDocument(agency, worker);
+  assert.deepEqual((await review(document, 'approved')).body, document);
+});

@@ -17,6 +17,8 @@ import { fileJson, workerJson } from '../profile/columns';
 const idKey = z.tuple([id]);
 const expiryKey = z.tuple([date, id]);
 
+export const statusAfter = { approved: 'verified', rejected: 'rejected' };
+
 const isCurrent = sql`(docs.status = 'verified' and not docs.is_superseded)`;
 
 const documentColumns = sql`
@@ -84,7 +86,7 @@ export function decideDocument(
 ) {
   return db.maybeOne<RightToWorkDoc>(sql`
     update right_to_work_docs docs
-    set status = ${decision === 'approved' ? 'verified' : 'rejected'},
+    set status = ${statusAfter[decision]},
       reviewer_note = ${reason || null}, reviewed_by = ${reviewer.userId},
       reviewed_at = ${now}
     where id = ${documentId} and status = 'pending'

@@ -1,5 +1,5 @@
 import type { Review } from '@rotalight/core/api/review';
-import { isExpired } from '@rotalight/core/documents/expiry';
+import { asOf, isExpired } from '@rotalight/core/documents/expiry';
 import { resolveLabels } from '@rotalight/core/labels/resolve';
 import { wallClock } from '@rotalight/core/time/zone';
 import type { CallerContext } from '../../context';
@@ -10,6 +10,7 @@ import { brokenRule, conflict, notFound } from '../refusals';
 import {
   decideDocument,
   selectDocument,
+  statusAfter,
   supersedeOlderDocuments,
 } from './queries';
 
@@ -25,6 +26,8 @@ export async function reviewDocument(
 
   const { timeZone, config } = await selectAgency(db, caller.agencyId);
   const today = wallClock(now, timeZone).date;
+  if (document.status === statusAfter[review.decision])
+    return asOf(document, today);
   if (review.decision === 'approved' && isExpired(document.expiresOn, today)) {
     const message =
       'This document has expired. Reject it, and ask for another.';

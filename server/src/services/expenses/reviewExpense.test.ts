@@ -79,3 +79,13 @@ test('another agency’s coordinator neither sees nor decides a claim', async ()
   assert.deepEqual((await coordinator.get('/admin/expenses')).body.items, []);
   assert.equal((await review(approval, coordinator)).status, 404);
 });
+
+test('a repeated approval gets the claim, even once it is paid', async () => {
+  const { review } = await aWaitingClaim();
+  const { id } = (await review(approval)).body;
+  await server.query(
+    `update expense_claims set status = 'paid' where id = $1`,
+    [id],
+  );
+  assert.equal((await review(approval)).body.status, 'paid');
+});

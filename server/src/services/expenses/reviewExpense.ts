@@ -16,7 +16,8 @@ export function reviewExpense(
     const isDecidedNow = await decideExpense(tx, agencyId, expenseId, review);
     const claim = await selectExpense(tx, agencyId, expenseId);
     if (!claim) throw notFound('expense claim');
-    if (claim.status !== review.decision) {
+    const decision = claim.status === 'paid' ? 'approved' : claim.status;
+    if (decision !== review.decision) {
       throw conflict(
         'already_reviewed',
         `This claim is already ${claim.status}.`,

@@ -197,3 +197,12 @@ test('a declined worker can’t read the notes of what is now a colleague’s sh
   const list = await worker.get('/shifts?scope=declined');
   assert.deepEqual([detail.body.notes, list.body.items[0].notes], ['', '']);
 });
+
+test('a repeated decision gets the stored request', async () => {
+  const { agency, shift } = await aRequestedShift(server);
+  const first = await approveRequest(agency, shift.request);
+  assert.deepEqual(
+    (await approveRequest(agency, shift.request)).body,
+    first.body,
+  );
+});

@@ -20,6 +20,7 @@ export async function reviewRequest(
   const { db, clock, caller } = context;
   const request = await selectRequest(db, caller.agencyId, requestId);
   if (!request) throw notFound('request');
+  if (request.status === decision) return request;
 
   return editShift(context, request.shiftId, async (tx, shift) => {
     const decided = await closeRequest(tx, requestId, decision, reason);
