@@ -14,6 +14,8 @@ create table expense_claims (
   status text not null default 'submitted'
     check (status in ('submitted', 'approved', 'rejected', 'paid')),
   rejection_reason text,
+  reviewed_by uuid references users,
+  reviewed_at timestamptz,
   submitted_at timestamptz not null,
   device_at timestamptz not null,
   is_clock_wrong boolean not null default false,

@@ -84,13 +84,15 @@ export function insertExpense(
 
 export function decideExpense(
   db: Db,
-  agencyId: string,
+  { agencyId, userId }: Caller,
   expenseId: string,
   { decision, reason }: Review,
+  now: Date,
 ) {
   return db.run(sql`
     update expense_claims
     set status = ${decision},
-      rejection_reason = ${decision === 'rejected' ? reason : null}
+      rejection_reason = ${decision === 'rejected' ? reason : null},
+      reviewed_by = ${userId}, reviewed_at = ${now}
     where id = ${expenseId} and agency_id = ${agencyId} and status = 'submitted'`);
 }

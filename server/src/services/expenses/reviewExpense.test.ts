@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { anAgency, aWorker, today } from '@rotalight/dev/testing/builders';
 import { anExpense } from '@rotalight/dev/testing/expenses';
+import { anApprovedExpense } from '@rotalight/dev/testing/pay';
+import { START_TIME } from '@rotalight/dev/testing/time';
 import { useTestServer } from '@rotalight/dev/testing/useTestServer';
 
 const server = useTestServer();
@@ -88,4 +90,17 @@ test('a repeated approval gets the claim, even once it is paid', async () => {
     [id],
   );
   assert.equal((await review(approval)).body.status, 'paid');
+});
+
+test('a decision records who made it, and when', async () => {
+  const agency = await anAgency(server);
+  const worker = await aWorker(agency);
+  await anApprovedExpense(agency, worker);
+  assert.deepEqual(
+    await server.query(
+      'select reviewed_by, reviewed_at from expense_claims where user_id = $1',
+      [worker.id],
+    ),
+    [{ reviewed_by: agency.coordinator.id, reviewed_at: START_TIME }],
+  );
 });

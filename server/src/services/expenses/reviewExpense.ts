@@ -11,10 +11,16 @@ export function reviewExpense(
   expenseId: string,
   review: Review,
 ) {
-  const { agencyId } = context.caller;
-  return context.db.transaction(async tx => {
-    const isDecidedNow = await decideExpense(tx, agencyId, expenseId, review);
-    const claim = await selectExpense(tx, agencyId, expenseId);
+  const { db, clock, caller } = context;
+  return db.transaction(async tx => {
+    const isDecidedNow = await decideExpense(
+      tx,
+      caller,
+      expenseId,
+      review,
+      clock.now(),
+    );
+    const claim = await selectExpense(tx, caller.agencyId, expenseId);
     if (!claim) throw notFound('expense claim');
     const decision = claim.status === 'paid' ? 'approved' : claim.status;
     if (decision !== review.decision) {
