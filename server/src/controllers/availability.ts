@@ -13,8 +13,8 @@ import { addBlock } from '../services/availability/addBlock';
 import { changeBlock } from '../services/availability/changeBlock';
 import { removeDay, replaceDay } from '../services/availability/changeDay';
 import { listOccurrences } from '../services/availability/listOccurrences';
-import { selectBlockPage } from '../services/availability/queries';
-import { removeBlock } from '../services/availability/removeBlock';
+import { deleteBlock, selectBlockPage } from '../services/availability/queries';
+import { notFound } from '../services/refusals';
 import { controller } from './controller';
 
 export const list = controller({
@@ -51,7 +51,10 @@ export const change = controller({
 export const remove = controller({
   summary: 'Remove a block, with all its repeats',
   params: idParams,
-  handle: (context, { params }) => removeBlock(context, params.id),
+  async handle({ db, caller }, { params }) {
+    const removed = await deleteBlock(db, caller.userId, params.id);
+    if (removed === 0) throw notFound('block');
+  },
 });
 
 export const changeOneDay = controller({

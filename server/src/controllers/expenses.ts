@@ -8,11 +8,12 @@ import {
 } from '@rotalight/core/expenses/schemas';
 import {
   selectExpenses,
+  selectOwnExpense,
   selectOwnExpenses,
 } from '../services/expenses/queries';
-import { readExpense } from '../services/expenses/readExpense';
 import { reviewExpense } from '../services/expenses/reviewExpense';
 import { submitExpense } from '../services/expenses/submitExpense';
+import { orNotFound } from '../services/refusals';
 import { controller } from './controller';
 
 export const submit = controller({
@@ -34,7 +35,8 @@ export const read = controller({
   summary: 'One of one’s own expense claims',
   params: idParams,
   answer: expenseSchema,
-  handle: (context, { params }) => readExpense(context, params.id),
+  handle: ({ db, caller }, { params }) =>
+    orNotFound('expense claim', selectOwnExpense(db, caller.userId, params.id)),
 });
 
 export const list = controller({

@@ -13,7 +13,8 @@ import { listInvoicesDue } from '../services/invoices/listInvoicesDue';
 import { selectAgencyPay, selectOwnPay } from '../services/pay/queries';
 import { addPayRun } from '../services/payslips/addPayRun';
 import { previewPayRun } from '../services/payslips/previewPayRun';
-import { removePayslip } from '../services/payslips/removePayslip';
+import { deletePayslip } from '../services/payslips/queries';
+import { notFound } from '../services/refusals';
 import { controller } from './controller';
 
 export const listOwn = controller({
@@ -68,5 +69,8 @@ export const addRun = controller({
 export const remove = controller({
   summary: 'Take back a payslip that was added by mistake',
   params: idParams,
-  handle: (context, { params }) => removePayslip(context, params.id),
+  async handle({ db, caller }, { params }) {
+    const removed = await deletePayslip(db, caller.agencyId, params.id);
+    if (removed === 0) throw notFound('payslip');
+  },
 });

@@ -7,9 +7,9 @@ import {
 } from '@rotalight/core/pay/exports';
 import { exportForPayroll } from '../services/payroll/exportForPayroll';
 import { markExpensesPaid } from '../services/payroll/markExpensesPaid';
-import { selectExports } from '../services/payroll/queries';
-import { readExport } from '../services/payroll/readExport';
+import { selectExportedCsv, selectExports } from '../services/payroll/queries';
 import { countUnexported } from '../services/payroll/rowQueries';
+import { orNotFound } from '../services/refusals';
 import { controller } from './controller';
 
 export const countWaiting = controller({
@@ -38,8 +38,11 @@ export const downloadExport = controller({
   summary: 'An export’s CSV, as it was first made',
   params: idParams,
   sends: 'text/csv',
-  async handle(context, { params, response }) {
-    const csv = await readExport(context, params.id);
+  async handle({ db, caller }, { params, response }) {
+    const { csv } = await orNotFound(
+      'export',
+      selectExportedCsv(db, caller.agencyId, params.id),
+    );
     response.type('text/csv').send(csv);
   },
 });

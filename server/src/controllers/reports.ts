@@ -10,10 +10,18 @@ import {
   reportQuerySchema,
   reportSchema,
 } from '@rotalight/core/reports/schemas';
-import { editForm, setFormWithdrawn } from '../services/reports/changeForm';
-import { insertForm, selectForms } from '../services/reports/formQueries';
-import { selectOwnReports, selectReports } from '../services/reports/queries';
-import { readReport } from '../services/reports/readReport';
+import { orNotFound } from '../services/refusals';
+import {
+  insertForm,
+  insertFormVersion,
+  selectForms,
+  updateWithdrawal,
+} from '../services/reports/formQueries';
+import {
+  selectOwnReport,
+  selectOwnReports,
+  selectReports,
+} from '../services/reports/queries';
 import { submitReport } from '../services/reports/submitReport';
 import { controller } from './controller';
 
@@ -36,7 +44,8 @@ export const read = controller({
   summary: 'One of one’s own reports, as it was filled in',
   params: idParams,
   answer: reportSchema,
-  handle: (context, { params }) => readReport(context, params.id),
+  handle: ({ db, caller }, { params }) =>
+    orNotFound('report', selectOwnReport(db, caller.userId, params.id)),
 });
 
 export const list = controller({
@@ -77,7 +86,16 @@ export const replaceForm = controller({
   params: idParams,
   body: formDesignSchema,
   answer: reportFormSchema,
-  handle: (context, { params, body }) => editForm(context, params.id, body),
+  handle: ({ db, clock, caller }, { params, body }) =>
+    orNotFound(
+      'form',
+      insertFormVersion(
+        db,
+        caller.agencyId,
+        { ...body, ...params },
+        clock.now(),
+      ),
+    ),
 });
 
 export const withdrawForm = controller({
@@ -85,6 +103,9 @@ export const withdrawForm = controller({
   params: idParams,
   body: withdrawalSchema,
   answer: reportFormSchema,
-  handle: (context, { params, body }) =>
-    setFormWithdrawn(context, params.id, body.isWithdrawn),
+  handle: ({ db, caller }, { params, body }) =>
+    orNotFound(
+      'form',
+      updateWithdrawal(db, caller.agencyId, params.id, body.isWithdrawn),
+    ),
 });

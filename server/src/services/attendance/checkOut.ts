@@ -2,7 +2,7 @@ import type { CheckOut } from '@rotalight/core/attendance/schemas';
 import { correctDeviceTime } from '@rotalight/core/time/deviceTime';
 import type { CallerContext } from '../../context';
 import { announceIfAlerted } from '../alerts/announce';
-import { notFound } from '../refusals';
+import { orNotFound } from '../refusals';
 import { lockShift } from '../shifts/queries';
 import { openOwnDueChecks } from '../welfare/openDueChecks';
 import { settleChecks } from '../welfare/queries';
@@ -47,12 +47,10 @@ export async function checkWorkerOut(
   note: string,
 ) {
   const { db, clock, live, caller } = context;
-  const attendance = await selectAttendanceById(
-    db,
-    caller.agencyId,
-    attendanceId,
+  const attendance = await orNotFound(
+    'attendance',
+    selectAttendanceById(db, caller.agencyId, attendanceId),
   );
-  if (!attendance) throw notFound('attendance');
 
   const closed = await depart(context, {
     userId: attendance.userId,

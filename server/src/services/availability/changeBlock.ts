@@ -1,7 +1,7 @@
 import { stillSkipped } from '@rotalight/core/availability/days';
 import type { BlockTerms } from '@rotalight/core/availability/schemas';
 import type { CallerContext } from '../../context';
-import { notFound } from '../refusals';
+import { orNotFound } from '../refusals';
 import { lockBlock, updateBlock } from './queries';
 
 export function changeBlock(
@@ -10,8 +10,10 @@ export function changeBlock(
   terms: BlockTerms,
 ) {
   return db.transaction(async tx => {
-    const block = await lockBlock(tx, caller.userId, blockId);
-    if (!block) throw notFound('block');
+    const block = await orNotFound(
+      'block',
+      lockBlock(tx, caller.userId, blockId),
+    );
     return updateBlock(tx, blockId, terms, stillSkipped(block, terms));
   });
 }

@@ -2,7 +2,7 @@ import { coversDate } from '@rotalight/core/availability/days';
 import type { BlockDay, NewBlock } from '@rotalight/core/availability/schemas';
 import type { CallerContext } from '../../context';
 import type { Transaction } from '../../database/database';
-import { idTaken, notFound } from '../refusals';
+import { idTaken, notFound, orNotFound } from '../refusals';
 import { addBlock } from './addBlock';
 import { lockBlock, updateBlock } from './queries';
 
@@ -11,8 +11,7 @@ async function skipDay(
   userId: string,
   { id, date }: BlockDay,
 ) {
-  const block = await lockBlock(tx, userId, id);
-  if (!block) throw notFound('block');
+  const block = await orNotFound('block', lockBlock(tx, userId, id));
   if (block.skippedDates.includes(date)) return block;
   if (!block.repeat || !coversDate(block, date))
     throw notFound('day of a repeat');

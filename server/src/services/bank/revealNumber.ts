@@ -1,5 +1,5 @@
 import type { CallerContext } from '../../context';
-import { notFound } from '../refusals';
+import { orNotFound } from '../refusals';
 import { decryptNumber } from './encryption';
 import { insertLook, selectLatestLooks, selectStoredNumber } from './queries';
 
@@ -10,8 +10,10 @@ export async function revealNumber(
   { db, clock, settings, caller }: CallerContext,
   bankId: string,
 ) {
-  const stored = await selectStoredNumber(db, caller.agencyId, bankId);
-  if (!stored) throw notFound('bank account');
+  const stored = await orNotFound(
+    'bank account',
+    selectStoredNumber(db, caller.agencyId, bankId),
+  );
   await insertLook(db, caller.userId, bankId, clock.now());
 
   const { userId, encryptedNumber } = stored;

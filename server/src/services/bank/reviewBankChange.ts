@@ -2,7 +2,7 @@ import type { Review } from '@rotalight/core/api/review';
 import type { CallerContext } from '../../context';
 import { notify } from '../notifications/notify';
 import { lockWorker } from '../profile/queries';
-import { conflict, notFound } from '../refusals';
+import { conflict, orNotFound } from '../refusals';
 import {
   decideChange,
   markReplaced,
@@ -16,8 +16,10 @@ export async function reviewBankChange(
   review: Review,
 ) {
   const { db, clock, caller } = context;
-  const stored = await selectChange(db, caller.agencyId, bankId);
-  if (!stored) throw notFound('bank change');
+  const stored = await orNotFound(
+    'bank change',
+    selectChange(db, caller.agencyId, bankId),
+  );
   if (stored.status === statusAfter[review.decision]) return stored;
   const { userId } = stored;
 

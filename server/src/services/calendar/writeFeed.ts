@@ -3,7 +3,7 @@ import { DAY_MS } from '@rotalight/core/time/dates';
 import ical, { ICalEventStatus } from 'ical-generator';
 import type { Context } from '../../context';
 import { selectAgency } from '../agency/queries';
-import { notFound } from '../refusals';
+import { orNotFound } from '../refusals';
 import { selectFeedOwner, selectFeedShifts } from './queries';
 
 const PAST_DAYS = 90;
@@ -11,8 +11,7 @@ const REFRESH_SECONDS = 3600;
 
 /** Leaves out pay and notes: calendars are shared, and notes hold door codes. */
 export async function writeFeed({ db, clock }: Context, token: string) {
-  const owner = await selectFeedOwner(db, token);
-  if (!owner) throw notFound('calendar');
+  const owner = await orNotFound('calendar', selectFeedOwner(db, token));
 
   const now = clock.now();
   const since = new Date(now.getTime() - PAST_DAYS * DAY_MS);

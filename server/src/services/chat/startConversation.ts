@@ -1,6 +1,6 @@
 import type { NewConversation } from '@rotalight/core/chat/schemas';
 import type { CallerContext } from '../../context';
-import { notFound } from '../refusals';
+import { orNotFound } from '../refusals';
 import { upsertConversation } from './conversationQueries';
 import { readConversation } from './readConversation';
 
@@ -9,7 +9,9 @@ export async function startConversation(
   conversation: NewConversation,
 ) {
   const { db, caller } = context;
-  const started = await upsertConversation(db, caller.agencyId, conversation);
-  if (!started) throw notFound('worker');
+  const started = await orNotFound(
+    'worker',
+    upsertConversation(db, caller.agencyId, conversation),
+  );
   return readConversation(context, started.id);
 }

@@ -6,7 +6,7 @@ import type { CallerContext } from '../../context';
 import { selectAgency } from '../agency/queries';
 import { notify } from '../notifications/notify';
 import { lockWorker } from '../profile/queries';
-import { brokenRule, conflict, notFound } from '../refusals';
+import { brokenRule, conflict, orNotFound } from '../refusals';
 import {
   decideDocument,
   selectDocument,
@@ -21,8 +21,10 @@ export async function reviewDocument(
 ) {
   const { db, clock, caller } = context;
   const now = clock.now();
-  const document = await selectDocument(db, caller.agencyId, documentId);
-  if (!document) throw notFound('document');
+  const document = await orNotFound(
+    'document',
+    selectDocument(db, caller.agencyId, documentId),
+  );
 
   const { timeZone, config } = await selectAgency(db, caller.agencyId);
   const today = wallClock(now, timeZone).date;

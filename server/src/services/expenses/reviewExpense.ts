@@ -1,7 +1,7 @@
 import type { Review } from '@rotalight/core/api/review';
 import type { CallerContext } from '../../context';
 import { notify } from '../notifications/notify';
-import { conflict, notFound } from '../refusals';
+import { conflict, orNotFound } from '../refusals';
 import { decideExpense, selectExpense } from './queries';
 import { summariseExpense } from './summariseExpense';
 
@@ -20,8 +20,10 @@ export function reviewExpense(
       review,
       clock.now(),
     );
-    const claim = await selectExpense(tx, caller.agencyId, expenseId);
-    if (!claim) throw notFound('expense claim');
+    const claim = await orNotFound(
+      'expense claim',
+      selectExpense(tx, caller.agencyId, expenseId),
+    );
     const decision = claim.status === 'paid' ? 'approved' : claim.status;
     if (decision !== review.decision) {
       throw conflict(

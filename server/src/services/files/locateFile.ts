@@ -1,12 +1,11 @@
 import type { CallerContext } from '../../context';
-import { notFound } from '../refusals';
+import { orNotFound } from '../refusals';
 import { selectReadableFile } from './queries';
 
 export async function locateFile(
   { db, files, caller }: CallerContext,
   fileId: string,
 ) {
-  const file = await selectReadableFile(db, caller, fileId);
-  if (!file) throw notFound('file');
+  const file = await orNotFound('file', selectReadableFile(db, caller, fileId));
   return { mime: file.mime, path: files.pathOf(file.storageKey) };
 }

@@ -3,7 +3,7 @@ import { estimatePay } from '@rotalight/core/shifts/pay';
 import { fullName } from '@rotalight/core/staff/user';
 import type { Db } from '../../database/database';
 import { selectAgency } from '../agency/queries';
-import { brokenRule, conflict, notFound } from '../refusals';
+import { brokenRule, conflict, orNotFound } from '../refusals';
 import type { Invoice } from './Invoice';
 import {
   selectNextSerial,
@@ -20,8 +20,10 @@ export async function draftInvoice(
   request: NewInvoice,
   now: Date,
 ): Promise<Invoice> {
-  const supplier = await selectSupplier(db, agencyId, request.userId);
-  if (!supplier) throw notFound('subcontractor');
+  const supplier = await orNotFound(
+    'subcontractor',
+    selectSupplier(db, agencyId, request.userId),
+  );
 
   const work = await selectWorkToInvoice(db, agencyId, request);
   if (work.length === 0) {

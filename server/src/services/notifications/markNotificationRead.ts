@@ -1,6 +1,6 @@
 import type { ReadMark } from '@rotalight/core/notifications/schemas';
 import type { CallerContext } from '../../context';
-import { notFound } from '../refusals';
+import { orNotFound } from '../refusals';
 import { selectNotification, updateNotificationsRead } from './queries';
 
 export async function markNotificationRead(
@@ -8,7 +8,9 @@ export async function markNotificationRead(
   id: string,
   mark: ReadMark,
 ) {
-  const notification = await selectNotification(db, caller.userId, id);
-  if (!notification) throw notFound('notification');
+  const notification = await orNotFound(
+    'notification',
+    selectNotification(db, caller.userId, id),
+  );
   await updateNotificationsRead(db, notification, mark, clock.now());
 }

@@ -1,20 +1,17 @@
 import type { CallerContext } from '../../context';
 import { summariseExpense } from '../expenses/summariseExpense';
 import { notify } from '../notifications/notify';
-import { notFound } from '../refusals';
+import { orNotFound } from '../refusals';
 import { updateExportPaid } from './queries';
 import { updateExpensesPaid } from './rowQueries';
 
 export function markExpensesPaid(context: CallerContext, exportId: string) {
   const { db, clock, caller } = context;
   return db.transaction(async tx => {
-    const batch = await updateExportPaid(
-      tx,
-      caller.agencyId,
-      exportId,
-      clock.now(),
+    const batch = await orNotFound(
+      'export of expenses',
+      updateExportPaid(tx, caller.agencyId, exportId, clock.now()),
     );
-    if (!batch) throw notFound('export of expenses');
 
     const claims = await updateExpensesPaid(tx, batch.id);
     await notify(

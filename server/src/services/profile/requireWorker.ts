@@ -1,12 +1,7 @@
 import type { CallerContext } from '../../context';
-import { notFound } from '../refusals';
+import { orNotFound } from '../refusals';
 import { selectUser } from '../staff/queries';
 
-export async function requireWorker(
-  { db, caller }: CallerContext,
-  userId: string,
-) {
-  const worker = await selectUser(db, caller.agencyId, userId);
-  if (!worker) throw notFound('worker');
-  return worker;
+export function requireWorker({ db, caller }: CallerContext, userId: string) {
+  return orNotFound('worker', selectUser(db, caller.agencyId, userId));
 }

@@ -2,7 +2,7 @@ import { limits } from '@rotalight/core/api/limits';
 import type { ItemDetails } from '@rotalight/core/profile/schemas';
 import type { CallerContext } from '../../context';
 import { requireOwnFiles } from '../files/requireOwnFiles';
-import { brokenRule, notFound } from '../refusals';
+import { brokenRule, orNotFound } from '../refusals';
 import { countItems, lockWorker, upsertItem } from './queries';
 
 /** A profile is sent whole, so it holds no more than a page does. */
@@ -18,8 +18,10 @@ export async function saveItem(
 
   return db.transaction(async tx => {
     await lockWorker(tx, caller.userId);
-    const item = await upsertItem(tx, caller, itemId, details);
-    if (!item) throw notFound('profile item');
+    const item = await orNotFound(
+      'profile item',
+      upsertItem(tx, caller, itemId, details),
+    );
     if ((await countItems(tx, caller.userId)) > MOST_ITEMS) {
       const message = `A profile holds ${MOST_ITEMS} items at most.`;
       throw brokenRule('too_many_items', message);

@@ -4,7 +4,7 @@ import { correctDeviceTime } from '@rotalight/core/time/deviceTime';
 import { z } from 'zod';
 import type { CallerContext } from '../../context';
 import { requireOwnFiles } from '../files/requireOwnFiles';
-import { idTaken, notFound, parseInput } from '../refusals';
+import { idTaken, orNotFound, parseInput } from '../refusals';
 import { requireEverHeld } from '../shifts/requireEverHeld';
 import { selectFilledForm } from './formQueries';
 import { insertReport, selectOwnReport } from './queries';
@@ -18,8 +18,10 @@ export async function submitReport(
   if (first) return first;
 
   const made = correctDeviceTime(write.at, clockAheadMs, clock.now());
-  const form = await selectFilledForm(db, caller.agencyId, write, made.at);
-  if (!form) throw notFound('form');
+  const form = await orNotFound(
+    'form',
+    selectFilledForm(db, caller.agencyId, write, made.at),
+  );
 
   const { answers } = parseInput(
     z.object({ answers: answersTo(form.fields) }),

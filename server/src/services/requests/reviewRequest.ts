@@ -1,7 +1,7 @@
 import type { Review } from '@rotalight/core/api/review';
 import type { CallerContext } from '../../context';
 import { notify } from '../notifications/notify';
-import { conflict, notFound } from '../refusals';
+import { conflict, orNotFound } from '../refusals';
 import { requireAvailable } from '../shifts/availability';
 import { editShift, reopened, saveShift } from '../shifts/editShift';
 import { summariseShift } from '../shifts/summariseShift';
@@ -18,8 +18,10 @@ export async function reviewRequest(
   { decision, reason }: Review,
 ) {
   const { db, clock, caller } = context;
-  const request = await selectRequest(db, caller.agencyId, requestId);
-  if (!request) throw notFound('request');
+  const request = await orNotFound(
+    'request',
+    selectRequest(db, caller.agencyId, requestId),
+  );
   if (request.status === decision) return request;
 
   return editShift(context, request.shiftId, async (tx, shift) => {

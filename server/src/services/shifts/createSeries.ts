@@ -6,7 +6,7 @@ import {
   type ShiftSeries,
 } from '@rotalight/core/shifts/series';
 import type { CallerContext } from '../../context';
-import { invalidFields, notFound, parseInput } from '../refusals';
+import { invalidFields, orNotFound, parseInput } from '../refusals';
 import { selectSite } from '../sites/queries';
 import { createShifts } from './createShifts';
 
@@ -15,8 +15,10 @@ export async function createSeries(
   series: ShiftSeries,
 ) {
   const { db, caller } = context;
-  const site = await selectSite(db, caller.agencyId, series.siteId);
-  if (!site) throw notFound('site');
+  const site = await orNotFound(
+    'site',
+    selectSite(db, caller.agencyId, series.siteId),
+  );
 
   const dates = datesIn(series);
   if (dates.length === 0) {

@@ -3,7 +3,7 @@ import type { Shift, ShiftChange } from '@rotalight/core/shifts/schemas';
 import type { User } from '@rotalight/core/staff/user';
 import type { CallerContext } from '../../context';
 import type { Transaction } from '../../database/database';
-import { brokenRule, conflict, notFound } from '../refusals';
+import { brokenRule, conflict, notFound, orNotFound } from '../refusals';
 import { isSignedFor } from '../timesheets/queries';
 import { explainShiftConstraints } from './constraints';
 import { lockShift, lockWorkers, selectShift, updateShift } from './queries';
@@ -22,8 +22,10 @@ export function editShift<Result>(
 ) {
   return db.transaction(async tx => {
     await lockShift(tx, caller.agencyId, shiftId);
-    const shift = await selectShift(tx, caller.agencyId, shiftId);
-    if (!shift) throw notFound('shift');
+    const shift = await orNotFound(
+      'shift',
+      selectShift(tx, caller.agencyId, shiftId),
+    );
     return edit(tx, shift);
   });
 }

@@ -4,7 +4,7 @@ import type { CallerContext } from '../../context';
 import { toPage } from '../../database/paging';
 import { selectAgency } from '../agency/queries';
 import { findUnavailableWorkers } from '../availability/unavailability';
-import { notFound } from '../refusals';
+import { orNotFound } from '../refusals';
 import { selectShift } from './queries';
 import { selectCandidates } from './rotaQueries';
 
@@ -13,8 +13,10 @@ export async function listCandidates(
   shiftId: string,
   query: CandidateQuery,
 ) {
-  const shift = await selectShift(db, caller.agencyId, shiftId);
-  if (!shift) throw notFound('shift');
+  const shift = await orNotFound(
+    'shift',
+    selectShift(db, caller.agencyId, shiftId),
+  );
 
   const { minRestHours } = (await selectAgency(db, caller.agencyId)).config;
   const rows = await selectCandidates(db, shift, minRestHours, query);

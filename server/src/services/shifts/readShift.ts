@@ -1,5 +1,5 @@
 import type { CallerContext } from '../../context';
-import { notFound } from '../refusals';
+import { orNotFound } from '../refusals';
 import { markUnavailable } from './availability';
 import { selectShiftDetail } from './workerQueries';
 
@@ -7,8 +7,10 @@ export async function readShift(
   { db, caller }: CallerContext,
   shiftId: string,
 ) {
-  const shift = await selectShiftDetail(db, caller, shiftId);
-  if (!shift) throw notFound('shift');
+  const shift = await orNotFound(
+    'shift',
+    selectShiftDetail(db, caller, shiftId),
+  );
   await markUnavailable(db, caller.userId, [shift]);
   return shift;
 }

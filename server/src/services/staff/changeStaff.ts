@@ -1,6 +1,6 @@
 import type { StaffChange } from '@rotalight/core/staff/schemas';
 import type { CallerContext } from '../../context';
-import { brokenRule, notFound } from '../refusals';
+import { brokenRule, orNotFound } from '../refusals';
 import { deleteWaysIn, selectUser, updateUser } from './queries';
 
 export function changeStaff(
@@ -13,8 +13,10 @@ export function changeStaff(
   }
 
   return db.transaction(async tx => {
-    const before = await selectUser(tx, caller.agencyId, userId);
-    if (!before) throw notFound('person');
+    const before = await orNotFound(
+      'person',
+      selectUser(tx, caller.agencyId, userId),
+    );
     const user = await updateUser(tx, userId, change);
 
     const isNewAddress = user.email !== before.email;

@@ -1,7 +1,7 @@
 import type { Review } from '@rotalight/core/api/review';
 import type { CallerContext } from '../../context';
 import { notify } from '../notifications/notify';
-import { conflict, notFound } from '../refusals';
+import { conflict, orNotFound } from '../refusals';
 import { summariseShift } from '../shifts/summariseShift';
 import { decideTimesheets, selectTimesheet } from './queries';
 
@@ -39,8 +39,10 @@ export async function reviewTimesheet(
   const [decided] = await decideAndTell(context, [id], review);
   if (decided) return decided;
 
-  const stored = await selectTimesheet(context.db, context.caller.agencyId, id);
-  if (!stored) throw notFound('timesheet');
+  const stored = await orNotFound(
+    'timesheet',
+    selectTimesheet(context.db, context.caller.agencyId, id),
+  );
   if (stored.status === review.decision) return stored;
   throw conflict(
     'already_reviewed',
