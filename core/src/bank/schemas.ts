@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, instant, says, shortText } from '../api/fields';
-import { userSchema } from '../staff/user';
+import { nameSchema } from '../staff/user';
 
 /** A string, so that leading zeros stay. Spaces and hyphens are dropped. */
 const digits = z
@@ -8,8 +8,6 @@ const digits = z
   .overwrite(typed => typed.replace(/[\s-]/g, ''))
   .min(1, says('invalid.required'))
   .regex(/^\d*$/, says('invalid.digits'));
-
-const person = userSchema.pick({ firstName: true, lastName: true });
 
 export const bankChangeSchema = z.object({
   accountName: shortText,
@@ -44,7 +42,7 @@ export const bankAccountsSchema = z.object({
 export type BankAccounts = z.infer<typeof bankAccountsSchema>;
 
 export const bankChangeToReviewSchema = bankDetailsSchema.extend({
-  worker: person,
+  worker: nameSchema,
   replaces: bankDetailsSchema.nullable(),
 });
 export type BankChangeToReview = z.infer<typeof bankChangeToReviewSchema>;
@@ -52,6 +50,6 @@ export type BankChangeToReview = z.infer<typeof bankChangeToReviewSchema>;
 export const fullNumberSchema = z.object({
   accountNumber: z.string(),
   /** Who was shown it lately, starting with this look. */
-  looks: z.array(person.extend({ lookedAt: instant })),
+  looks: z.array(nameSchema.extend({ lookedAt: instant })),
 });
 export type FullNumber = z.infer<typeof fullNumberSchema>;

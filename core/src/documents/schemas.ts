@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { date, id, instant, says } from '../api/fields';
 import { fileSchema } from '../files/schemas';
-import { userSchema } from '../staff/user';
+import { nameSchema } from '../staff/user';
 
 export const documentTypes = [
   'passport',
@@ -14,7 +14,6 @@ export const documentTypes = [
 ] as const;
 
 const docType = z.enum(documentTypes, says('invalid.documentType'));
-const worker = userSchema.pick({ firstName: true, lastName: true });
 
 export const newDocumentSchema = z.object({
   id,
@@ -36,13 +35,15 @@ export const documentSchema = newDocumentSchema.extend({
 });
 export type RightToWorkDoc = z.infer<typeof documentSchema>;
 
-export const documentToReviewSchema = documentSchema.extend({ worker });
+export const documentToReviewSchema = documentSchema.extend({
+  worker: nameSchema,
+});
 export type DocumentToReview = z.infer<typeof documentToReviewSchema>;
 
 export const expiringSchema = z.object({
   id,
   userId: id,
-  worker,
+  worker: nameSchema,
   /** A document has a type, and a qualification a title. */
   docType: docType.nullable(),
   title: z.string().nullable(),

@@ -3,7 +3,7 @@ import { date, id, instant, queuedWrite, shortText, text } from '../api/fields';
 import { pageQuery } from '../api/paging';
 import { fileSchema } from '../files/schemas';
 import { linkedShiftSchema } from '../shifts/linkedShift';
-import { userSchema } from '../staff/user';
+import { nameSchema } from '../staff/user';
 import { fitsCurrency, moneySchema } from './amount';
 
 const details = moneySchema.extend({
@@ -28,11 +28,11 @@ const status = z.enum(['submitted', 'approved', 'rejected', 'paid']);
 export const expenseSchema = details.extend({
   id,
   userId: id,
-  worker: userSchema.pick({ firstName: true, lastName: true }),
+  worker: nameSchema,
   shiftId: id.nullable(),
   shift: linkedShiftSchema.nullable(),
   receiptFileId: id,
-  receipt: fileSchema.pick({ id: true, mime: true }),
+  receipt: fileSchema,
   status,
   rejectionReason: text.nullable(),
   submittedAt: instant,

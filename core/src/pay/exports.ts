@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { date, id, instant } from '../api/fields';
-import { userSchema } from '../staff/user';
+import { nameSchema } from '../staff/user';
 
 /** What doesn't fit in one export waits for the next. */
 export const MOST_EXPORT_ROWS = 20_000;
@@ -16,7 +16,7 @@ export const payrollExportSchema = newExportSchema.extend({
   id,
   number: z.int(),
   rowCount: z.int(),
-  exportedBy: userSchema.pick({ firstName: true, lastName: true }),
+  exportedBy: nameSchema,
   exportedAt: instant,
   /** When its expenses were marked as paid. */
   paidAt: instant.nullable(),

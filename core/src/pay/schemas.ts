@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { date, id, instant } from '../api/fields';
 import { searchQuery } from '../api/paging';
-import { userSchema } from '../staff/user';
+import { nameSchema } from '../staff/user';
 
 export const payRecordSchema = z.object({
   id,
   userId: id,
-  user: userSchema.pick({ firstName: true, lastName: true }),
+  user: nameSchema,
   kind: z.enum(['payslip', 'invoice']),
   periodStart: date,
   periodEnd: date,

@@ -3,7 +3,7 @@ import { id, instant, queuedWrite } from '../api/fields';
 import { pageQuery } from '../api/paging';
 import { fileSchema } from '../files/schemas';
 import { linkedShiftSchema } from '../shifts/linkedShift';
-import { userSchema } from '../staff/user';
+import { nameSchema } from '../staff/user';
 import { answersSchema, sentAnswersSchema } from './answers';
 import { formDesignSchema, formVersion } from './forms';
 
@@ -28,11 +28,11 @@ export const reportSchema = formDesignSchema.extend({
   formId: id,
   formVersion,
   userId: id,
-  worker: userSchema.pick({ firstName: true, lastName: true }),
+  worker: nameSchema,
   shiftId: id.nullable(),
   shift: linkedShiftSchema.nullable(),
   answers: answersSchema,
-  files: z.array(fileSchema.pick({ id: true, mime: true })),
+  files: z.array(fileSchema),
   submittedAt: instant,
   /** The phone's clock was wrong, and `submittedAt` has been corrected. */
   isClockWrong: z.boolean(),

@@ -19,6 +19,8 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export function fullName(user: Pick<User, 'firstName' | 'lastName'>): string {
+export const nameSchema = userSchema.pick({ firstName: true, lastName: true });
+
+export function fullName(user: z.infer<typeof nameSchema>): string {
   return `${user.firstName} ${user.lastName}`;
 }

@@ -12,7 +12,7 @@ import { limits } from '../api/limits';
 import { pageQuery } from '../api/paging';
 import { shiftDetailSchema } from '../shifts/schemas';
 import { siteSchema } from '../sites/schemas';
-import { userSchema } from '../staff/user';
+import { nameSchema } from '../staff/user';
 import { checkHours } from './hours';
 
 /** What a worker signs for. */
@@ -86,7 +86,7 @@ export const timesheetQuerySchema = pageQuery.extend({
 export type TimesheetQuery = z.infer<typeof timesheetQuerySchema>;
 
 export const staffTimesheetSchema = timesheetSchema.extend({
-  worker: userSchema.pick({ firstName: true, lastName: true }),
+  worker: nameSchema,
 });
 export type StaffTimesheet = z.infer<typeof staffTimesheetSchema>;
 

@@ -13,7 +13,7 @@ import { z } from 'zod';
 import type { Caller } from '../../context';
 import type { Db } from '../../database/database';
 import { readCursor } from '../../database/paging';
-import { workerJson } from '../profile/columns';
+import { nameJson } from '../staff/columns';
 
 type EncryptedChange = Omit<BankChange, 'accountNumber'> & {
   encryptedNumber: Buffer;
@@ -52,7 +52,7 @@ export function selectPendingChanges(
 ) {
   const after = readCursor(cursor, idKey);
   return db.many<BankChangeToReview>(sql`
-    select ${bankColumns}, ${workerJson} as worker,
+    select ${bankColumns}, ${nameJson()} as worker,
       ${bankJsonWhere(sql`user_id = users.id and status = 'active'`)} as replaces
     from bank_details bank join users on users.id = bank.user_id
     where bank.agency_id = ${agencyId} and bank.status = 'pending'

@@ -12,7 +12,8 @@ import { z } from 'zod';
 import type { Caller } from '../../context';
 import type { Db } from '../../database/database';
 import { readCursor } from '../../database/paging';
-import { fileJson, workerJson } from '../profile/columns';
+import { fileJson } from '../files/columns';
+import { nameJson } from '../staff/columns';
 
 const idKey = z.tuple([id]);
 const expiryKey = z.tuple([date, id]);
@@ -23,7 +24,7 @@ const isCurrent = sql`(docs.status = 'verified' and not docs.is_superseded)`;
 
 const documentColumns = sql`
   docs.id, docs.user_id as "userId", docs.doc_type as "docType",
-  docs.file_id as "fileId", ${fileJson} as file, docs.expires_on as "expiresOn",
+  docs.file_id as "fileId", ${fileJson()} as file, docs.expires_on as "expiresOn",
   docs.status, docs.reviewer_note as "reviewerNote",
   docs.uploaded_at as "uploadedAt", ${isCurrent} as "isCurrent"`;
 
@@ -68,8 +69,8 @@ export function selectPendingDocuments(
 ) {
   const after = readCursor(page.cursor, idKey);
   return db.many<DocumentToReview>(sql`
-    select ${documentColumns}, ${workerJson} as worker
-    from right_to_work_docs docs join users on users.id = docs.user_id
+    select ${documentColumns}, ${nameJson()} as worker
+    from right_to_work_docs docs
     where docs.agency_id = ${agencyId} and docs.status = 'pending'
       ${after ? sql`and docs.position > ${positionOf(after[0])}` : empty}
     order by docs.position
@@ -127,7 +128,7 @@ export function selectExpiringBy(
   const after = readCursor(page.cursor, expiryKey);
   // Each source is cut to a page by its own index before the two are merged.
   const pageFrom = (source: Sql) => sql`
-    select due.id, users.id as "userId", ${workerJson} as worker,
+    select due.id, users.id as "userId", ${nameJson()} as worker,
       due.doc_type as "docType", due.title, due.expires_on as "expiresOn"
     from (${source}) due join users on users.id = due.user_id
     where due.agency_id = ${agencyId} and due.expires_on <= ${horizon}

@@ -11,7 +11,9 @@ import { z } from 'zod';
 import type { Caller } from '../../context';
 import type { Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
+import { fileJson } from '../files/columns';
 import { linkedShiftJson } from '../shifts/columns';
+import { nameJson } from '../staff/columns';
 
 const sortKey = z.tuple([instant, id]);
 const sortKeyOf = (claim: Expense) => [claim.submittedAt, claim.id];
@@ -21,10 +23,8 @@ const claims = sql`
     currency, description, receipt_file_id as "receiptFileId", status,
     rejection_reason as "rejectionReason", submitted_at as "submittedAt",
     is_clock_wrong as "isClockWrong", ${linkedShiftJson} as shift,
-    (select json_build_object('firstName', first_name, 'lastName', last_name)
-      from users where users.id = user_id) as worker,
-    (select json_build_object('id', files.id, 'mime', mime)
-      from files where files.id = receipt_file_id) as receipt
+    ${nameJson()} as worker,
+    ${fileJson(sql`receipt_file_id`)} as receipt
   from expense_claims`;
 
 export function selectOwnExpense(db: Db, userId: string, expenseId: string) {

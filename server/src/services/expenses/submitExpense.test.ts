@@ -25,7 +25,11 @@ test('a claim is stored as submitted, with its receipt', async () => {
   const { worker } = await aClaimant();
   const { status, receipt, receiptFileId } = await anExpense(worker);
   assert.equal(status, 'submitted');
-  assert.deepEqual(receipt, { id: receiptFileId, mime: 'application/pdf' });
+  assert.deepEqual(receipt, {
+    id: receiptFileId,
+    mime: 'application/pdf',
+    sizeBytes: 100,
+  });
 });
 
 for (const [typed, currency, stored] of [

@@ -5,12 +5,12 @@ import { z } from 'zod';
 import type { Caller } from '../../context';
 import type { Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
+import { nameJson } from '../staff/columns';
 
 const exportColumns = sql`
   id, number, kind, up_to as "upTo", row_count as "rowCount",
   exported_at as "exportedAt", paid_at as "paidAt",
-  (select json_build_object('firstName', first_name, 'lastName', last_name)
-    from users where users.id = exported_by) as "exportedBy"`;
+  ${nameJson(sql`exported_by`)} as "exportedBy"`;
 
 const byNumber = z.tuple([z.string().regex(/^\d{1,9}$/)]);
 

@@ -7,13 +7,13 @@ import type {
 import sql from 'sql-template-tag';
 import type { Caller } from '../../context';
 import type { Db, Transaction } from '../../database/database';
+import { fileJson } from '../files/columns';
 import { userColumns } from '../staff/columns';
-import { fileJson } from './columns';
 
 const itemColumns = sql`
   id, user_id as "userId", kind, title, level, issuer,
   valid_from as "validFrom", valid_to as "validTo", file_id as "fileId",
-  ${fileJson} as file`;
+  ${fileJson()} as file`;
 
 const profileColumns = sql`
   ${userColumns}, vat_number as "vatNumber",

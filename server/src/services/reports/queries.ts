@@ -10,7 +10,9 @@ import { z } from 'zod';
 import type { Caller } from '../../context';
 import type { Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
+import { fileJson } from '../files/columns';
 import { linkedShiftJson } from '../shifts/columns';
+import { nameJson } from '../staff/columns';
 
 const sortKey = z.tuple([instant, id]);
 
@@ -19,12 +21,10 @@ const reports = sql`
     fields, user_id as "userId", shift_id as "shiftId", answers,
     submitted_at as "submittedAt", is_clock_wrong as "isClockWrong",
     ${linkedShiftJson} as shift,
-    (select json_build_object('firstName', first_name, 'lastName', last_name)
-      from users where users.id = user_id) as worker,
-    (select coalesce(json_agg(
-        json_build_object('id', files.id, 'mime', mime) order by position), '[]')
-      from report_files join files on files.id = file_id
-      where report_id = sent.id) as files
+    ${nameJson()} as worker,
+    to_json(array(
+      select ${fileJson()} from report_files where report_id = sent.id order by position
+    )) as files
   from report_submissions sent
   join report_form_versions filled
     on filled.form_id = sent.form_id and version = form_version`;

@@ -8,3 +8,10 @@ export const userColumns = sql`
 
 /** What a search for a person looks through. An index holds this very expression. */
 export const searchedText = sql`users.first_name || ' ' || users.last_name || ' ' || users.email`;
+
+/** The name of the user whom a column refers to, as one value. */
+export function nameJson(userId = sql`user_id`) {
+  return sql`(
+    select json_build_object('firstName', first_name, 'lastName', last_name)
+    from users named where named.id = ${userId})`;
+}

@@ -11,6 +11,7 @@ import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
+import { nameJson } from '../staff/columns';
 import {
   joinShiftAndSite,
   timesheetColumns,
@@ -56,9 +57,8 @@ export async function selectStaffTimesheets(
 ) {
   const rows = await db.many<Row<StaffTimesheet>>(sql`
     select ${timesheetColumns},
-      json_build_object('firstName', first_name, 'lastName', last_name) as worker
+      ${nameJson()} as worker
     from timesheets ${joinShiftAndSite}
-    join users on users.id = timesheets.user_id
     where timesheets.agency_id = ${agencyId} and timesheets.status = ${query.status}
       and not timesheets.is_replaced
     ${inPage(query, query.status === 'submitted' ? oldestFirst : latestFirst)}`);
