@@ -10,11 +10,11 @@ import {
   newTimesheetSchema,
   type Timesheet,
 } from '@rotalight/core/timesheets/schemas';
+import { parseInput } from '@rotalight/server/services/parseInput';
 import {
   conflict,
   invalidFields,
   notFound,
-  parseInput,
 } from '@rotalight/server/services/refusals';
 import type { Request } from 'express';
 import { storeOnce, type Memory } from './memory';

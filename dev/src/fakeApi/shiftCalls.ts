@@ -7,11 +7,8 @@ import {
 import { checkInSchema } from '@rotalight/core/attendance/schemas';
 import { answerParams, answerSchema } from '@rotalight/core/safety/schemas';
 import { shiftQuerySchema } from '@rotalight/core/shifts/schemas';
-import {
-  brokenRule,
-  notFound,
-  parseInput,
-} from '@rotalight/server/services/refusals';
+import { parseInput } from '@rotalight/server/services/parseInput';
+import { brokenRule, notFound } from '@rotalight/server/services/refusals';
 import type { Request } from 'express';
 import { storeOnce, type Memory } from './memory';
 

@@ -6,11 +6,8 @@ import {
   codeProofSchema,
   codeRequestSchema,
 } from '@rotalight/core/auth/schemas';
-import {
-  parseInput,
-  suspended,
-  unauthorized,
-} from '@rotalight/server/services/refusals';
+import { parseInput } from '@rotalight/server/services/parseInput';
+import { suspended, unauthorized } from '@rotalight/server/services/refusals';
 import express, { type Request, type RequestHandler } from 'express';
 import multer from 'multer';
 import { createMemory, type Memory } from './memory';

@@ -6,7 +6,7 @@ import { createDatabase } from '../database/database';
 import { createPool } from '../database/pool';
 import { requireMigratedDatabase } from '../database/readiness';
 import { createAgency } from '../services/agency/createAgency';
-import { parseInput } from '../services/refusals';
+import { parseInput } from '../services/parseInput';
 import { runCommand } from './runCommand';
 
 runCommand(async () => {

@@ -16,7 +16,7 @@ import {
 } from '../services/bank/queries';
 import { revealNumber } from '../services/bank/revealNumber';
 import { reviewBankChange } from '../services/bank/reviewBankChange';
-import { requireWorker } from '../services/profile/requireWorker';
+import { requireWorker } from '../services/staff/requireWorker';
 import { controller } from './controller';
 
 export const readOwn = controller({

@@ -2,7 +2,8 @@ import { ApiError } from '@rotalight/core/api/ApiError';
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import type { CallerContext, Context } from '../context';
-import { notFound, parseInput } from '../services/refusals';
+import { parseInput } from '../services/parseInput';
+import { notFound } from '../services/refusals';
 
 /** What a call takes and answers. It checks requests and writes `/docs`. */
 export type Contract<

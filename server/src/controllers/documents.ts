@@ -14,7 +14,7 @@ import {
 } from '../services/documents/listDocuments';
 import { listExpiring } from '../services/documents/listExpiring';
 import { reviewDocument } from '../services/documents/reviewDocument';
-import { requireWorker } from '../services/profile/requireWorker';
+import { requireWorker } from '../services/staff/requireWorker';
 import { controller } from './controller';
 
 export const listOwn = controller({

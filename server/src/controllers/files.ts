@@ -4,7 +4,7 @@ import { fileSchema } from '@rotalight/core/files/schemas';
 import { receiveUpload } from '../middleware/upload';
 import { locateFile } from '../services/files/locateFile';
 import { storeFile } from '../services/files/storeFile';
-import { parseInput } from '../services/refusals';
+import { parseInput } from '../services/parseInput';
 import { controller } from './controller';
 
 export const upload = controller({

@@ -7,9 +7,9 @@ import {
 } from '@rotalight/core/profile/schemas';
 import { changePersonalDetails } from '../services/profile/changePersonalDetails';
 import { deleteItem, selectProfile } from '../services/profile/queries';
-import { requireWorker } from '../services/profile/requireWorker';
 import { saveItem } from '../services/profile/saveItem';
 import { notFound } from '../services/refusals';
+import { requireWorker } from '../services/staff/requireWorker';
 import { controller } from './controller';
 
 export const readOwn = controller({

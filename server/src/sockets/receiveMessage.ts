@@ -2,7 +2,7 @@ import { emittedMessageSchema } from '@rotalight/core/chat/schemas';
 import { toMs } from '@rotalight/core/time/dates';
 import type { Caller, Context } from '../context';
 import { sendMessage } from '../services/chat/sendMessage';
-import { parseInput } from '../services/refusals';
+import { parseInput } from '../services/parseInput';
 import { toSocketError } from './socketError';
 
 function isCallback(value: unknown): value is (answer: unknown) => void {

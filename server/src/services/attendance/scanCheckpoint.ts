@@ -2,8 +2,8 @@ import type { Scan } from '@rotalight/core/attendance/schemas';
 import { correctDeviceTime } from '@rotalight/core/time/deviceTime';
 import type { CallerContext } from '../../context';
 import { brokenRule, idTaken } from '../refusals';
-import { insertScan, selectCheckpointByCode } from './queries';
 import { requireAttendance } from './requireAttendance';
+import { insertScan, selectCheckpointByCode } from './scanQueries';
 
 export async function scanCheckpoint(context: CallerContext, write: Scan) {
   const { db, clock, clockAheadMs } = context;

@@ -1,8 +1,8 @@
 import type { BankChange } from '@rotalight/core/bank/schemas';
 import type { CallerContext } from '../../context';
 import { requireRecentSignIn } from '../auth/requireRecentSignIn';
-import { lockWorker } from '../profile/queries';
-import { warnByMail } from '../profile/warnByMail';
+import { warnByMail } from '../notifications/warnByMail';
+import { lockWorker } from '../staff/queries';
 import { encryptNumber } from './encryption';
 import { insertChange, markReplaced } from './queries';
 

@@ -1,8 +1,8 @@
 import type { Review } from '@rotalight/core/api/review';
 import type { CallerContext } from '../../context';
 import { notify } from '../notifications/notify';
-import { lockWorker } from '../profile/queries';
 import { conflict, orNotFound } from '../refusals';
+import { lockWorker } from '../staff/queries';
 import {
   decideChange,
   markReplaced,

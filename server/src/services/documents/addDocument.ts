@@ -1,8 +1,8 @@
 import { asOf, isExpired } from '@rotalight/core/documents/expiry';
 import type { NewDocument } from '@rotalight/core/documents/schemas';
 import type { CallerContext } from '../../context';
+import { agencyToday } from '../agency/agencyToday';
 import { requireOwnFiles } from '../files/requireOwnFiles';
-import { agencyToday } from '../profile/agencyToday';
 import { idTaken, invalidFields } from '../refusals';
 import { insertDocument, selectDocument } from './queries';
 

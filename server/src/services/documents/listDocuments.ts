@@ -3,7 +3,7 @@ import { asOf } from '@rotalight/core/documents/expiry';
 import type { RightToWorkDoc } from '@rotalight/core/documents/schemas';
 import type { CallerContext } from '../../context';
 import { toPage } from '../../database/paging';
-import { agencyToday } from '../profile/agencyToday';
+import { agencyToday } from '../agency/agencyToday';
 import { selectDocumentsOf, selectPendingDocuments } from './queries';
 
 async function pageAsOfToday<Document extends RightToWorkDoc>(

@@ -2,7 +2,7 @@ import type { PageQuery } from '@rotalight/core/api/paging';
 import { isExpired, warningHorizon } from '@rotalight/core/documents/expiry';
 import type { CallerContext } from '../../context';
 import { toPage } from '../../database/paging';
-import { agencyToday } from '../profile/agencyToday';
+import { agencyToday } from '../agency/agencyToday';
 import { selectExpiringBy } from './queries';
 
 export async function listExpiring(context: CallerContext, page: PageQuery) {

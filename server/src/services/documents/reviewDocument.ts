@@ -5,8 +5,8 @@ import { wallClock } from '@rotalight/core/time/zone';
 import type { CallerContext } from '../../context';
 import { selectAgency } from '../agency/queries';
 import { notify } from '../notifications/notify';
-import { lockWorker } from '../profile/queries';
 import { brokenRule, conflict, orNotFound } from '../refusals';
+import { lockWorker } from '../staff/queries';
 import {
   decideDocument,
   selectDocument,

@@ -6,7 +6,8 @@ import { z } from 'zod';
 import type { CallerContext } from '../../context';
 import { selectAgency } from '../agency/queries';
 import { requireOwnFiles } from '../files/requireOwnFiles';
-import { idTaken, parseInput } from '../refusals';
+import { parseInput } from '../parseInput';
+import { idTaken } from '../refusals';
 import { requireEverHeld } from '../shifts/requireEverHeld';
 import { insertExpense, selectOwnExpense } from './queries';
 

@@ -1,7 +1,8 @@
 import { ApiError } from '@rotalight/core/api/ApiError';
 import { z } from 'zod';
 import { inSlices } from '../../inSlices';
-import { invalidFields, parseInput } from '../refusals';
+import { parseInput } from '../parseInput';
+import { invalidFields } from '../refusals';
 import { badFile, findTable } from './findTable';
 
 const MOST_PROBLEMS_NAMED = 200;

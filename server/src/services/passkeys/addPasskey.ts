@@ -12,9 +12,9 @@ import type { Settings } from '../../config/settings';
 import type { CallerContext } from '../../context';
 import { explainConstraints } from '../../database/database';
 import { requireRecentSignIn } from '../auth/requireRecentSignIn';
-import { selectAddressee } from '../profile/queries';
-import { warnByMail } from '../profile/warnByMail';
+import { warnByMail } from '../notifications/warnByMail';
 import { brokenRule } from '../refusals';
+import { selectAddressee } from '../staff/queries';
 import {
   CHALLENGE_LIFETIME_MS,
   keepChallenge,

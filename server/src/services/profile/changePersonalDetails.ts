@@ -1,7 +1,7 @@
 import type { PersonalDetails } from '@rotalight/core/profile/schemas';
 import type { CallerContext } from '../../context';
+import { agencyToday } from '../agency/agencyToday';
 import { invalidFields } from '../refusals';
-import { agencyToday } from './agencyToday';
 import { updatePersonalDetails } from './queries';
 
 export async function changePersonalDetails(

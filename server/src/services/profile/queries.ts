@@ -6,7 +6,7 @@ import type {
 } from '@rotalight/core/profile/schemas';
 import sql from 'sql-template-tag';
 import type { Caller } from '../../context';
-import type { Db, Transaction } from '../../database/database';
+import type { Db } from '../../database/database';
 import { fileJson } from '../files/columns';
 import { userColumns } from '../staff/columns';
 
@@ -21,21 +21,9 @@ const profileColumns = sql`
     select ${itemColumns} from profile_items
     where user_id = users.id order by position desc) item)) as items`;
 
-/** Makes changes to one worker's records take turns. */
-export function lockWorker(tx: Transaction, userId: string) {
-  return tx.run(sql`select from users where id = ${userId} for no key update`);
-}
-
 export function selectProfile(db: Db, userId: string) {
   return db.one<Profile>(sql`
     select ${profileColumns} from users where id = ${userId}`);
-}
-
-export function selectAddressee(db: Db, userId: string) {
-  return db.one<{ email: string; agencyName: string }>(sql`
-    select users.email, agencies.name as "agencyName"
-    from users join agencies on agencies.id = users.agency_id
-    where users.id = ${userId}`);
 }
 
 export function updatePersonalDetails(

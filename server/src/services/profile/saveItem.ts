@@ -3,7 +3,8 @@ import type { ItemDetails } from '@rotalight/core/profile/schemas';
 import type { CallerContext } from '../../context';
 import { requireOwnFiles } from '../files/requireOwnFiles';
 import { brokenRule, orNotFound } from '../refusals';
-import { countItems, lockWorker, upsertItem } from './queries';
+import { lockWorker } from '../staff/queries';
+import { countItems, upsertItem } from './queries';
 
 /** A profile is sent whole, so it holds no more than a page does. */
 const MOST_ITEMS = limits.pageRows;

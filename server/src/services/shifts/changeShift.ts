@@ -5,7 +5,8 @@ import {
 } from '@rotalight/core/shifts/schemas';
 import type { CallerContext } from '../../context';
 import { selectAgency } from '../agency/queries';
-import { conflict, parseInput } from '../refusals';
+import { parseInput } from '../parseInput';
+import { conflict } from '../refusals';
 import { requireAvailable } from './availability';
 import { editShift, requireUnfinished, saveShift } from './editShift';
 import { notifyHolders } from './notifyHolders';

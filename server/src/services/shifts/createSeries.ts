@@ -6,7 +6,8 @@ import {
   type ShiftSeries,
 } from '@rotalight/core/shifts/series';
 import type { CallerContext } from '../../context';
-import { invalidFields, orNotFound, parseInput } from '../refusals';
+import { parseInput } from '../parseInput';
+import { invalidFields, orNotFound } from '../refusals';
 import { selectSite } from '../sites/queries';
 import { createShifts } from './createShifts';
 

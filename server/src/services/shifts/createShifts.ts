@@ -7,7 +7,7 @@ import { selectAgency } from '../agency/queries';
 import { explainShiftConstraints, overlapsShift } from './constraints';
 import { requireActiveHolder } from './editShift';
 import { notifyHolders } from './notifyHolders';
-import { insertShifts, lockWorkers } from './queries';
+import { insertShifts, lockHolders } from './queries';
 import { rateIn } from './rateIn';
 
 /** Says which of the new shifts overlap, so that an import can name its rows. */
@@ -29,7 +29,7 @@ export async function createShifts(context: CallerContext, terms: NewShift[]) {
   }));
 
   return db.transaction(async tx => {
-    const statuses = await lockWorkers(tx, caller.agencyId, wanted);
+    const statuses = await lockHolders(tx, caller.agencyId, wanted);
     for (const shift of wanted) requireActiveHolder(shift, statuses);
     const added = await insertShifts(
       tx,

@@ -6,7 +6,7 @@ import type { Transaction } from '../../database/database';
 import { brokenRule, conflict, notFound, orNotFound } from '../refusals';
 import { isSignedFor } from '../timesheets/queries';
 import { explainShiftConstraints } from './constraints';
-import { lockShift, lockWorkers, selectShift, updateShift } from './queries';
+import { lockShift, lockHolders, selectShift, updateShift } from './queries';
 
 // Every edit locks the shift and then its workers, so that no two deadlock.
 
@@ -58,7 +58,7 @@ export async function saveShift(
   change: ShiftChange & Partial<Holding>,
 ) {
   const changed = { ...shift, ...change };
-  const statuses = await lockWorkers(tx, shift.agencyId, [shift, changed]);
+  const statuses = await lockHolders(tx, shift.agencyId, [shift, changed]);
   if (changed.assigneeId !== shift.assigneeId) {
     requireActiveHolder(changed, statuses);
     await requireUnsigned(tx, shift);

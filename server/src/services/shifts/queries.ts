@@ -37,7 +37,7 @@ export function lockShift(tx: Transaction, agencyId: string, shiftId: string) {
  * Two overlapping shifts given to one worker at once would deadlock. Returns
  * the status of each who is one of the agency's staff.
  */
-export async function lockWorkers(
+export async function lockHolders(
   tx: Transaction,
   agencyId: string,
   shifts: Pick<Shift, 'assigneeId'>[],

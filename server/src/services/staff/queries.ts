@@ -8,7 +8,11 @@ import type {
 import type { User } from '@rotalight/core/staff/user';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
-import { explainConstraints, type Db } from '../../database/database';
+import {
+  explainConstraints,
+  type Db,
+  type Transaction,
+} from '../../database/database';
 import { readCursor, toPage } from '../../database/paging';
 import { andContains } from '../../database/search';
 import { analyseIfMany } from '../../database/statistics';
@@ -38,6 +42,18 @@ export async function insertUsers(
   const added = await adding.catch(explain);
   await analyseIfMany(db, sql`users, conversations`, added.length);
   return added;
+}
+
+/** Makes changes to one worker's records take turns. */
+export function lockWorker(tx: Transaction, userId: string) {
+  return tx.run(sql`select from users where id = ${userId} for no key update`);
+}
+
+export function selectAddressee(db: Db, userId: string) {
+  return db.one<{ email: string; agencyName: string }>(sql`
+    select users.email, agencies.name as "agencyName"
+    from users join agencies on agencies.id = users.agency_id
+    where users.id = ${userId}`);
 }
 
 export function selectUser(db: Db, agencyId: string, userId: string) {

@@ -1,6 +1,6 @@
 import type { CallerContext } from '../../context';
 import type { Transaction } from '../../database/database';
-import { selectAddressee } from './queries';
+import { selectAddressee } from '../staff/queries';
 
 /** Tells the caller of a change to their account, in case it wasn't theirs. */
 export async function warnByMail(
