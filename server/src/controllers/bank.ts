@@ -8,7 +8,6 @@ import {
   bankDetailsSchema,
   fullNumberSchema,
 } from '@rotalight/core/bank/schemas';
-import { toPage } from '../database/paging';
 import { changeBankDetails } from '../services/bank/changeBankDetails';
 import {
   selectBankAccounts,
@@ -47,10 +46,8 @@ export const listPending = controller({
   summary: 'List the bank changes that wait for a decision, oldest first',
   query: pageQuery,
   answer: pageOf(bankChangeToReviewSchema),
-  async handle({ db, caller }, { query }) {
-    const changes = await selectPendingChanges(db, caller.agencyId, query);
-    return toPage(changes, query.limit, change => [change.id]);
-  },
+  handle: ({ db, caller }, { query }) =>
+    selectPendingChanges(db, caller.agencyId, query),
 });
 
 export const review = controller({

@@ -8,7 +8,6 @@ import {
   passkeySchema,
 } from '@rotalight/core/passkeys/schemas';
 import { z } from 'zod';
-import { toPage } from '../database/paging';
 import {
   addPasskey,
   beginAddingPasskey,
@@ -42,13 +41,8 @@ export const list = controller({
   summary: 'List your passkeys, oldest first',
   query: pageQuery,
   answer: pageOf(passkeySchema),
-  async handle({ db, caller }, { query }) {
-    const passkeys = await selectPasskeys(db, caller.userId, query);
-    return toPage(passkeys, query.limit, ({ createdAt, id }) => [
-      createdAt,
-      id,
-    ]);
-  },
+  handle: ({ db, caller }, { query }) =>
+    selectPasskeys(db, caller.userId, query),
 });
 
 export const beginAdding = controller({

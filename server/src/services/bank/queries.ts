@@ -12,7 +12,7 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import type { Caller } from '../../context';
 import type { Db } from '../../database/database';
-import { readCursor } from '../../database/paging';
+import { readCursor, toPage } from '../../database/paging';
 import { nameJson } from '../staff/columns';
 
 type EncryptedChange = Omit<BankChange, 'accountNumber'> & {
@@ -45,13 +45,13 @@ export function selectBankAccounts(db: Db, userId: string) {
         as change`);
 }
 
-export function selectPendingChanges(
+export async function selectPendingChanges(
   db: Db,
   agencyId: string,
   { cursor, limit }: PageQuery,
 ) {
   const after = readCursor(cursor, idKey);
-  return db.many<BankChangeToReview>(sql`
+  const rows = await db.many<BankChangeToReview>(sql`
     select ${bankColumns}, ${nameJson()} as worker,
       ${bankJsonWhere(sql`user_id = users.id and status = 'active'`)} as replaces
     from bank_details bank join users on users.id = bank.user_id
@@ -59,6 +59,7 @@ export function selectPendingChanges(
       ${after ? sql`and bank.position > (select position from bank_details where id = ${after[0]})` : empty}
     order by bank.position
     limit ${limit + 1}`);
+  return toPage(rows, limit, change => [change.id]);
 }
 
 export function selectChange(db: Db, agencyId: string, bankId: string) {

@@ -6,7 +6,7 @@ import type { WebAuthnCredential } from '@simplewebauthn/server';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
-import { readCursor } from '../../database/paging';
+import { readCursor, toPage } from '../../database/paging';
 import { userColumns } from '../staff/columns';
 
 const sortKey = z.tuple([instant, id]);
@@ -41,14 +41,15 @@ export function deleteExpiredChallenges(db: Db, now: Date) {
   return db.run(sql`delete from passkey_challenges where expires_at <= ${now}`);
 }
 
-export function selectPasskeys(db: Db, userId: string, page: PageQuery) {
+export async function selectPasskeys(db: Db, userId: string, page: PageQuery) {
   const after = readCursor(page.cursor, sortKey);
-  return db.many<Passkey>(sql`
+  const rows = await db.many<Passkey>(sql`
     select ${passkeyColumns} from passkeys
     where user_id = ${userId}
       ${after ? sql`and (created_at, id) > (${after[0]}, ${after[1]})` : empty}
     order by created_at, id
     limit ${page.limit + 1}`);
+  return toPage(rows, page.limit, ({ createdAt, id }) => [createdAt, id]);
 }
 
 export function selectCredentialIds(db: Db, userId: string) {

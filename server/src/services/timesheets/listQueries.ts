@@ -26,7 +26,7 @@ const keyOf = (row: { startAt: string; id: string }) => [row.startAt, row.id];
 const oldestFirst = { direction: sql`asc`, beyond: sql`>` };
 const latestFirst = { direction: sql`desc`, beyond: sql`<` };
 
-function inPage(
+function inTimesheetPage(
   { cursor, limit }: PageQuery,
   { direction, beyond }: typeof oldestFirst,
 ) {
@@ -46,7 +46,7 @@ export async function selectOwnTimesheets(
     select ${timesheetColumns} from timesheets ${joinShiftAndSite}
     where timesheets.user_id = ${userId} and not timesheets.is_replaced
     ${query.shiftId ? sql`and timesheets.shift_id = ${query.shiftId}` : empty}
-    ${inPage(query, latestFirst)}`);
+    ${inTimesheetPage(query, latestFirst)}`);
   return toPage(rows.map(withTotals), query.limit, keyOf);
 }
 
@@ -61,7 +61,7 @@ export async function selectStaffTimesheets(
     from timesheets ${joinShiftAndSite}
     where timesheets.agency_id = ${agencyId} and timesheets.status = ${query.status}
       and not timesheets.is_replaced
-    ${inPage(query, query.status === 'submitted' ? oldestFirst : latestFirst)}`);
+    ${inTimesheetPage(query, query.status === 'submitted' ? oldestFirst : latestFirst)}`);
   return toPage(rows.map(withTotals), query.limit, keyOf);
 }
 

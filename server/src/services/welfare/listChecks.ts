@@ -1,6 +1,5 @@
 import type { WelfareQuery } from '@rotalight/core/safety/schemas';
 import type { CallerContext } from '../../context';
-import { toPage } from '../../database/paging';
 import { requireEverHeld } from '../shifts/requireEverHeld';
 import { openOwnDueChecks } from './openDueChecks';
 import { selectChecks } from './queries';
@@ -10,9 +9,8 @@ export async function listChecks(context: CallerContext, query: WelfareQuery) {
   if (query.shiftId) await requireEverHeld(db, caller.userId, query.shiftId);
 
   const now = clock.now();
-  const checks = await db.transaction(async tx => {
+  return db.transaction(async tx => {
     await openOwnDueChecks(context, tx, caller.userId, now);
     return selectChecks(tx, caller.userId, query, now);
   });
-  return toPage(checks, query.limit, check => [check.dueAt, check.id]);
 }

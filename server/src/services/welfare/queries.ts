@@ -8,7 +8,7 @@ import { addMinutes } from '@rotalight/core/time/dates';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import type { Db } from '../../database/database';
-import { readCursor } from '../../database/paging';
+import { readCursor, toPage } from '../../database/paging';
 
 export type CheckKey = Pick<WelfareCheck, 'userId' | 'id'>;
 
@@ -25,7 +25,7 @@ export function selectCheck(db: Db, check: CheckKey) {
     where user_id = ${check.userId} and id = ${check.id}`);
 }
 
-export function selectChecks(
+export async function selectChecks(
   db: Db,
   userId: string,
   { shiftId, cursor, limit }: WelfareQuery,
@@ -35,11 +35,12 @@ export function selectChecks(
   const isWanted = shiftId
     ? sql`shift_id = ${shiftId}`
     : sql`due_at > ${now}::timestamptz - interval '48 hours'`;
-  return db.many<WelfareCheck>(sql`
+  const rows = await db.many<WelfareCheck>(sql`
     select ${checkColumns} from welfare_checks
     where user_id = ${userId} and ${isWanted}
     ${after ? sql`and (due_at, id) > (${after[0]}, ${after[1]})` : empty}
     order by due_at, id limit ${limit + 1}`);
+  return toPage(rows, limit, check => [check.dueAt, check.id]);
 }
 
 /** Returns those that are new. */
