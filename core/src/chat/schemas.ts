@@ -7,7 +7,7 @@ import {
   says,
   shortText,
 } from '../api/fields';
-import { pageQuery } from '../api/paging';
+import { pageQuery, searchQuery } from '../api/paging';
 import { fileSchema } from '../files/schemas';
 
 /** A message's place in its conversation: 1, 2, 3 and so on, with no gap. */
@@ -87,9 +87,8 @@ export const newConversationSchema = conversationSchema.pick({
 });
 export type NewConversation = z.infer<typeof newConversationSchema>;
 
-export const conversationQuerySchema = pageQuery.extend({
-  /** Part of the worker's name or address. */
-  search: freeText.optional(),
+/** It searches the worker's name and address. */
+export const conversationQuerySchema = searchQuery.extend({
   unread: z.stringbool().optional(),
 });
 export type ConversationQuery = z.infer<typeof conversationQuerySchema>;

@@ -41,11 +41,6 @@ export const rotaDaySchema = z.object({
 });
 export type RotaDay = z.infer<typeof rotaDaySchema>;
 
-export const candidateQuerySchema = pageQuery.extend({
-  search: freeText.optional(),
-});
-export type CandidateQuery = z.infer<typeof candidateQuerySchema>;
-
 export const candidateSchema = workerSchema.extend({
   blockedReason: blockedReason.nullable(),
   /** The rest that the shift would leave them, when that is too little. */

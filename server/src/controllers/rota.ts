@@ -1,9 +1,8 @@
 import { idParams } from '@rotalight/core/api/fields';
-import { pageOf } from '@rotalight/core/api/paging';
+import { pageOf, searchQuery } from '@rotalight/core/api/paging';
 import {
   assignmentSchema,
   cancellationSchema,
-  candidateQuerySchema,
   candidateSchema,
   rotaDaySchema,
   rotaDaysQuerySchema,
@@ -65,7 +64,7 @@ export const change = controller({
 export const candidates = controller({
   summary: 'The active staff by name, and whether each is free for a shift',
   params: idParams,
-  query: candidateQuerySchema,
+  query: searchQuery,
   answer: pageOf(candidateSchema),
   handle: (context, { params, query }) =>
     listCandidates(context, params.id, query),

@@ -1,5 +1,6 @@
+import type { SearchQuery } from '@rotalight/core/api/paging';
 import { shortRestMinutes } from '@rotalight/core/shifts/rest';
-import type { Candidate, CandidateQuery } from '@rotalight/core/shifts/rota';
+import type { Candidate } from '@rotalight/core/shifts/rota';
 import type { CallerContext } from '../../context';
 import { toPage } from '../../database/paging';
 import { selectAgency } from '../agency/queries';
@@ -11,7 +12,7 @@ import { selectCandidates } from './rotaQueries';
 export async function listCandidates(
   { db, caller }: CallerContext,
   shiftId: string,
-  query: CandidateQuery,
+  query: SearchQuery,
 ) {
   const shift = await orNotFound(
     'shift',

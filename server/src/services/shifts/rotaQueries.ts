@@ -1,7 +1,7 @@
 import { freeText, id } from '@rotalight/core/api/fields';
+import type { SearchQuery } from '@rotalight/core/api/paging';
 import type {
   Candidate,
-  CandidateQuery,
   RotaDay,
   RotaDaysQuery,
   RotaQuery,
@@ -69,7 +69,7 @@ export function selectCandidates(
   db: Db,
   shift: Shift,
   aroundHours: number,
-  { search, cursor, limit }: CandidateQuery,
+  { search, cursor, limit }: SearchQuery,
 ) {
   const after = readCursor(cursor, nameKey);
   const { date } = wallClock(shift.startAt, shift.site.timeZone);
