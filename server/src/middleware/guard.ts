@@ -1,7 +1,7 @@
 import { ApiError } from '@rotalight/core/api/ApiError';
 import { instant } from '@rotalight/core/api/fields';
 import type { User } from '@rotalight/core/staff/user';
-import { toMs } from '@rotalight/core/time/dates';
+import { clockAheadBy } from '@rotalight/core/time/deviceTime';
 import type { Request } from 'express';
 import type { CallerContext, Context } from '../context';
 import { authenticate } from '../services/auth/authenticate';
@@ -26,6 +26,6 @@ export async function guard(
   }
 
   const sentAt = deviceTime.parse(request.headers['x-device-time']);
-  const clockAheadMs = sentAt ? toMs(sentAt) - receivedAt.getTime() : 0;
+  const clockAheadMs = clockAheadBy(sentAt, receivedAt);
   return { ...context, caller, clockAheadMs };
 }

@@ -1,5 +1,5 @@
 import { emittedMessageSchema } from '@rotalight/core/chat/schemas';
-import { toMs } from '@rotalight/core/time/dates';
+import { clockAheadBy } from '@rotalight/core/time/deviceTime';
 import type { Caller, Context } from '../context';
 import { sendMessage } from '../services/chat/sendMessage';
 import { parseInput } from '../services/parseInput';
@@ -11,9 +11,7 @@ function isCallback(value: unknown): value is (answer: unknown) => void {
 
 async function send(context: Context, caller: Caller, payload: unknown) {
   const { deviceTime, ...message } = parseInput(emittedMessageSchema, payload);
-  const clockAheadMs = deviceTime
-    ? toMs(deviceTime) - toMs(context.clock.now())
-    : 0;
+  const clockAheadMs = clockAheadBy(deviceTime, context.clock.now());
   return sendMessage({ ...context, caller, clockAheadMs }, message);
 }
 

@@ -12,10 +12,12 @@ import { startingBetween } from './startingBetween';
 const FEW_SITES = 20;
 const sortKey = z.tuple([instant, id]);
 
-/** No shift is longer than 25 hours, which lets an index narrow the search. */
+/** A constraint holds shifts to this, which lets an index narrow a search. */
+export const longestShift = sql`interval '25 hours'`;
+
 export function endsAfter(now: Date) {
   const time = sql`(select ${now}::timestamptz)`;
-  return sql`shifts.start_at > ${time} - interval '25 hours' and shifts.end_at > ${time}`;
+  return sql`shifts.start_at > ${time} - ${longestShift} and shifts.end_at > ${time}`;
 }
 
 /** A worker's query, with the sites that its distance comes to. */

@@ -14,7 +14,13 @@ import { attendanceColumns } from '../attendance/columns';
 import { unavailableBlocks, type BlockTiming } from '../availability/queries';
 import { requestColumns } from '../requests/columns';
 import { shiftColumns, withPay, type Row } from './columns';
-import { endsAfter, inPage, matching, type ShiftSearch } from './conditions';
+import {
+  endsAfter,
+  inPage,
+  longestShift,
+  matching,
+  type ShiftSearch,
+} from './conditions';
 import { startingAbout } from './startingBetween';
 
 // Shifts as a worker sees them, which never says who else holds one.
@@ -25,7 +31,7 @@ function blockedReasonFor(userId: string) {
       select from shifts held
       where held.assignee_id = ${userId}
         and held.status not in ('open', 'cancelled')
-        and held.start_at > shifts.start_at - interval '25 hours'
+        and held.start_at > shifts.start_at - ${longestShift}
         and held.start_at < shifts.end_at and held.end_at > shifts.start_at
     ) then 'overlaps_shift' end as "blockedReason"`;
 }

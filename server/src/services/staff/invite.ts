@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import type { Invitation } from '@rotalight/core/staff/schemas';
 import type { User } from '@rotalight/core/staff/user';
 import type { CallerContext } from '../../context';
@@ -35,5 +36,6 @@ export async function inviteOne(
   person: Invitation,
 ) {
   const [user] = await invite(context, role, [person]);
-  return user as User;
+  assert(user);
+  return user;
 }
