@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inCurrencyDecimals } from '../pay/money';
-import { inCurrencyDecimals } from './amount';
 import { expenseDetailsSchema } from './schemas';
 
 function claim(amount, currency = 'GBP', others = {}) {
