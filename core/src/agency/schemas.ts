@@ -47,7 +47,7 @@ const configSchema = z.strictObject({
   vatNumber: freeText.max(30, 'Use 30 characters at most.'),
   vatPercent: decimal.refine(rate => Number(rate) <= 100, 'Use 100 at most.'),
 });
-export type AgencyConfig = z.infer<typeof configSchema>;
+type AgencyConfig = z.infer<typeof configSchema>;
 
 export const defaultConfig: AgencyConfig = {
   labels: {},

@@ -36,7 +36,7 @@ export const terms = {
   checkOut: 'Check out',
 };
 
-export type Term = keyof typeof terms;
+type Term = keyof typeof terms;
 
 /** Renaming only one of a pair renames both. */
 export const singularAndPlural: [Term, Term][] = [

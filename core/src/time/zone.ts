@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS, toMs, type Instant } from './dates';
 // The phone's engine can format in a zone and no more, so this is all built
 // on formatting.
 
-export type WallClock = { date: string; time: string };
+type WallClock = { date: string; time: string };
 
 export function isTimeZone(name: string): boolean {
   // PostgreSQL reads an offset such as +01:00 with the opposite sign.
