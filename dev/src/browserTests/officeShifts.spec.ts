@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { aShift, aSite } from '../testing/builders';
+import { aCheckIn, aShift, aSite, aWrite } from '../testing/builders';
 import { press, submitDialog } from './gestures';
 import { test } from './officeTest';
 
@@ -33,4 +33,19 @@ test('a changed shift shows its new times', async ({
   await press(page, 'Change');
   await submitDialog(page, { End: '18:30' }, 'Save');
   await expect(page.getByRole('table')).toContainText('09:00–18:30');
+});
+
+test('a completed shift’s rate can be corrected', async ({
+  page,
+  agency,
+  worker,
+  openOffice,
+}) => {
+  const shift = await aShift(agency, { assigneeId: worker.id });
+  await worker.post('/attendance', aCheckIn(shift));
+  await worker.post('/attendance/check-out', aWrite({ shiftId: shift.id }));
+  await openOffice('shifts');
+  await press(page, 'Change rate');
+  await submitDialog(page, { Rate: '15' }, 'Save');
+  await expect(page.getByRole('table')).toContainText('£15.00');
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { aCheckIn, aShift, aWorker } from '../testing/builders';
+import { aCheckIn, aShift, aWorker, today } from '../testing/builders';
 import { fillIn, press, submitDialog } from './gestures';
 import { test } from './officeTest';
 
@@ -63,6 +63,30 @@ test('an alert is acknowledged over a half-filled form, which is kept', async ({
 
   await expect(banner).toBeHidden();
   await expect(page.getByLabel('Role')).toHaveValue('Cook');
+});
+
+test('a second call during the note is pointed out before the alert closes', async ({
+  page,
+  worker,
+  openOffice,
+}) => {
+  const callAt = time =>
+    worker.post(`/welfare/${randomUUID()}/respond`, {
+      response: 'help',
+      at: today(time),
+    });
+  const banner = page.getByRole('region', { name: 'Open safety alerts' });
+  await callAt('08:30');
+  await openOffice('sites');
+  await press(banner, /^Acknowledge/);
+  await fillIn(page.getByRole('dialog'), { Note: 'Spoke to her' });
+  await callAt('08:40');
+  await expect(banner).toContainText('08:40');
+
+  await press(page, 'Acknowledge');
+  await expect(page.getByText(/called for help again/)).toBeVisible();
+  await press(page, 'Acknowledge');
+  await expect(banner).toBeHidden();
 });
 
 test('an alert sounds until it is acknowledged', async ({
