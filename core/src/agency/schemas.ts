@@ -42,6 +42,11 @@ const configSchema = z.strictObject({
   /** With none, alerts go to every coordinator. */
   alertEmails: distinct(email),
   expenseCategories: distinct(shortText).min(1, 'Keep at least one category.'),
+  /** Linked from the phone's menu, unless it is empty. */
+  privacyUrl: freeText.regex(
+    /^(https:\/\/\S+)?$/,
+    'Enter an address that starts with https://.',
+  ),
   invoiceAddress: freeText.max(500, 'Use 500 characters at most.'),
   invoicePrefix: freeText.max(10, 'Use 10 characters at most.'),
   vatNumber: freeText.max(30, 'Use 30 characters at most.'),
@@ -59,6 +64,7 @@ export const defaultConfig: AgencyConfig = {
   emergencyNumber: null,
   alertEmails: [],
   expenseCategories: ['travel', 'parking', 'meals', 'equipment', 'other'],
+  privacyUrl: '',
   invoiceAddress: '',
   invoicePrefix: 'INV-',
   vatNumber: '',
@@ -74,7 +80,7 @@ export const agencySchema = z.object({
   timeZone,
   currency,
   locale: z
-    .string()
+    .string('Enter a locale, like en-GB.')
     .regex(/^[a-z]{2,3}(-[A-Z]{2})?$/, 'Enter a locale, like en-GB.'),
   config: configSchema,
   updatedAt: instant,

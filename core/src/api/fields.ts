@@ -60,7 +60,9 @@ export const instant = z.iso
   )
   .refine(isBelievableYear, says('invalid.year'));
 
-export const timeZone = z.string().refine(isTimeZone, says('invalid.timeZone'));
+export const timeZone = z
+  .string(says('invalid.timeZone'))
+  .refine(isTimeZone, says('invalid.timeZone'));
 
 export const currency = z
   .string(says('invalid.currency'))

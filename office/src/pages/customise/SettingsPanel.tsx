@@ -76,6 +76,12 @@ export function SettingsPanel() {
               description="Press Enter after each."
               {...field('expenseCategories')}
             />
+            <TextInput
+              label="Link to your privacy policy"
+              description="Shown in the app’s menu."
+              type="url"
+              {...field('privacyUrl')}
+            />
           </Section>
         </Card>
         <Card>
