@@ -11,7 +11,7 @@ export function Logins({ keychain }: { keychain: Keychain }) {
   }
 
   return (
-    <section>
+    <section className="logins">
       <h2>Test logins</h2>
       {[employee, subcontractor, newStarter].map(({ title, email }) => (
         <p key={email}>

@@ -13,7 +13,7 @@ export function OnShift({ controls }: { controls: PreviewControls }) {
         Make a check fall due now
       </button>
       <h2>Hold up to the scanner</h2>
-      <p style={{ flexWrap: 'wrap' }}>
+      <p>
         {[...codes, wrongCode].map(({ label, code }) => (
           <button key={code} onClick={() => controls.scan(code)}>
             {label}

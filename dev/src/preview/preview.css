@@ -29,7 +29,7 @@ main :is(input, textarea) {
 }
 aside {
   box-sizing: border-box;
-  width: 340px;
+  width: 376px;
   max-height: 100dvh;
   padding: 4px 20px 20px;
   overflow: auto;
@@ -45,9 +45,17 @@ aside h2 {
 aside p,
 aside label {
   display: flex;
+  flex-wrap: wrap;
   margin: 6px 0;
   align-items: center;
   gap: 8px;
+}
+aside input {
+  margin: 0;
+  accent-color: #1c6ca9;
+}
+.logins button {
+  min-width: 120px;
 }
 aside article {
   margin: 6px 0;
