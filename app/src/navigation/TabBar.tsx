@@ -44,7 +44,8 @@ export function TabBar({ state, insets }: BottomTabBarProps) {
             <Text
               variant={isCurrent ? 'captionStrong' : 'caption'}
               color={color}
-              numberOfLines={1}
+              numberOfLines={2}
+              isCentred
               maxFontSizeMultiplier={MOST_TEXT_SCALE}
             >
               {label}

@@ -110,5 +110,5 @@ export function AttendanceButton({ shift }: Props) {
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
+  half: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
 });

@@ -18,14 +18,13 @@ import { ShiftTimer } from './ShiftTimer';
 function Heading({ shift }: { shift: ShiftDetail }) {
   const format = useFormat();
   const status = <ShiftStatusPill shift={shift} />;
-  if (!shift.attendance)
-    return <ShiftSummary shift={shift} trailing={status} />;
+  if (!shift.attendance) return <ShiftSummary shift={shift} aside={status} />;
   return (
     <Summary
       leading={<IconTile icon={MapPin} />}
       title={shift.site.name}
       detail={shift.role}
-      trailing={status}
+      aside={status}
     >
       <Text variant="small">{format.times(shift, shift.site.timeZone)}</Text>
     </Summary>

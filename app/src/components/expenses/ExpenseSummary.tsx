@@ -20,10 +20,10 @@ export function ExpenseSummary({ details, pill }: Props) {
       leading={<DateTile date={details.date} />}
       title={money ? format.money(money.amount, money.currency) : t('expense')}
       detail={categoryName(details.category, t)}
-      trailing={pill}
+      aside={pill}
     >
       {details.description ? (
-        <Text variant="small" numberOfLines={1}>
+        <Text variant="small" numberOfLines={2}>
           {details.description}
         </Text>
       ) : null}

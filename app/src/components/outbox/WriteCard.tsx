@@ -37,7 +37,7 @@ export function WriteCard({ write }: { write: Write }) {
         leading={<IconTile icon={icon} />}
         title={t(writeKinds[write.kind].label)}
         detail={`${format.day(at, 'short')} ${format.time(at)}`}
-        trailing={<WritePill write={write} />}
+        aside={<WritePill write={write} />}
       />
       {detail ? (
         <Text variant="small" numberOfLines={3}>

@@ -8,7 +8,7 @@ import { useLabels } from '../../hooks/useLabels';
 import { colors, space } from '../../styles/tokens';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
-import { Column, Row } from '../ui/layout';
+import { Column, Row, Spread } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { PrintAndShare } from './PrintAndShare';
@@ -44,12 +44,12 @@ export function EarlierPayCard({ record }: { record: PayRecord }) {
         <Row>
           <IconTile icon={FileText} />
           <Column fills>
-            <Row wraps gap="xs" style={styles.topLine}>
+            <Spread>
               <Text variant="bodyStrong">
                 {describePeriod(format, record, 'dayMonth')}
               </Text>
               <Text variant="bodyStrong">{format.money(record.net)}</Text>
-            </Row>
+            </Spread>
             <Text variant="caption" color={colors.muted}>
               {detail()}
             </Text>
@@ -66,5 +66,4 @@ export function EarlierPayCard({ record }: { record: PayRecord }) {
 const styles = StyleSheet.create({
   // Reaches over the card's padding, so that a tap on its edge counts.
   opener: { margin: -space.md, padding: space.md },
-  topLine: { justifyContent: 'space-between' },
 });

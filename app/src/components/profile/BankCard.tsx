@@ -19,7 +19,7 @@ export function BankCard({ account }: { account: BankDetails }) {
       <Summary
         leading={<IconTile icon={CreditCard} />}
         title={t(status === 'active' ? 'bank.current' : 'bank.new')}
-        trailing={<CheckPill status={status} />}
+        aside={<CheckPill status={status} />}
       />
       <Facts facts={bankFacts(account)} />
       {status === 'pending' && (

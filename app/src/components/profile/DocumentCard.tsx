@@ -11,11 +11,12 @@ export function DocumentCard({ document }: { document: RightToWorkDoc }) {
   const t = useLabels();
   const format = useFormat();
   const { docType, expiresOn, status, file, uploadedAt } = document;
+  const type = t(`documentType.${docType}`);
 
   return (
     <Card>
       <Summary
-        title={t(`documentType.${docType}`)}
+        title={type}
         detail={
           expiresOn
             ? t('document.validUntil', {
@@ -23,12 +24,15 @@ export function DocumentCard({ document }: { document: RightToWorkDoc }) {
               })
             : t('document.noExpiry')
         }
-        trailing={<CheckPill status={status} />}
+        aside={<CheckPill status={status} />}
       />
       <ReviewerNote record={document} />
       <FileRow
         file={file}
-        name={t('document.sentOn', { date: format.day(uploadedAt, 'medium') })}
+        name={t('document.sentOn', {
+          type,
+          date: format.day(uploadedAt, 'medium'),
+        })}
       />
     </Card>
   );

@@ -16,7 +16,7 @@ export function ReportSummary({ report }: { report: OwnReport }) {
       leading={<IconTile icon={Clipboard} />}
       title={title}
       detail={`${format.day(submittedAt, 'medium')}, ${format.time(submittedAt)}`}
-      trailing={
+      aside={
         'write' in report ? (
           <WritePill write={report.write} />
         ) : (

@@ -1,5 +1,6 @@
 import AlertTriangle from 'react-native-feather/icons/AlertTriangle';
 import BellOff from 'react-native-feather/icons/BellOff';
+import CheckCircle from 'react-native-feather/icons/CheckCircle';
 import UploadCloud from 'react-native-feather/icons/UploadCloud';
 import type { NotificationPermissions } from '../../device/types';
 import { useAlarmPermissions } from '../../hooks/useAlarmPermissions';
@@ -22,10 +23,12 @@ function HelpBanner() {
   const t = useLabels();
   const { help, showHelp } = useSafety();
   if (!help) return null;
+
+  const isAcknowledged = help === 'acknowledged';
   return (
     <Notice
-      tone={help === 'acknowledged' ? 'green' : 'red'}
-      icon={AlertTriangle}
+      tone={isAcknowledged ? 'green' : 'red'}
+      icon={isAcknowledged ? CheckCircle : AlertTriangle}
       message={t(`help.${help}Banner`)}
       onPress={showHelp}
     />

@@ -73,7 +73,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.md,
-    padding: space.md,
+    paddingHorizontal: space.xxl,
+    paddingVertical: space.md,
   },
   badge: {
     padding: space.xxl,

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLabels } from '../../hooks/useLabels';
 import { DateField } from '../ui/DateField';
 import { Row } from '../ui/layout';
@@ -28,17 +28,18 @@ export function DatesFields({ form }: { form: BlockForm }) {
   const { control } = form;
   const fromDate = useWatch({ control, name: 'fromDate' });
   useEffect(() => keepLastDayInStep(form), [form]);
+  const flexBasis = NARROWEST_FIELD * useWindowDimensions().fontScale;
 
   return (
     <Row wraps style={styles.pair}>
-      <View style={styles.field}>
+      <View style={[styles.field, { flexBasis }]}>
         <DateField
           control={control}
           name="fromDate"
           label={t('availability.fromDate')}
         />
       </View>
-      <View style={styles.field}>
+      <View style={[styles.field, { flexBasis }]}>
         <DateField
           control={control}
           name="toDate"
@@ -52,5 +53,5 @@ export function DatesFields({ form }: { form: BlockForm }) {
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
-  field: { flexGrow: 1, flexBasis: NARROWEST_FIELD },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

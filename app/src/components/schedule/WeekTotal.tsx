@@ -11,7 +11,7 @@ import {
 import { colors, radius, space } from '../../styles/tokens';
 import { wordDates } from '../../utils/scheduleWording';
 import { wordDuration } from '../../utils/wording';
-import { Column, Row } from '../ui/layout';
+import { Column, Spread } from '../ui/layout';
 import { Text } from '../ui/Text';
 
 /** The week's paid hours and estimated pay. Draws nothing for a week off. */
@@ -28,14 +28,14 @@ export function WeekTotal({ week, planOn }: { week: Week; planOn: Planner }) {
       <Text variant="caption" color={colors.primaryDark}>
         {t('schedule.weekTotal', { dates: wordDates(format, week) })}
       </Text>
-      <Row style={styles.figures}>
+      <Spread>
         <Text variant="heading" color={colors.primaryDark}>
           {wordDuration(t, confirmed.minutes)}
         </Text>
         <Text variant="bodyStrong" color={colors.primaryDark}>
           {t('shift.about', { amount: format.money(confirmed.pay) })}
         </Text>
-      </Row>
+      </Spread>
       {requested.minutes > 0 && (
         <Text variant="caption" color={colors.muted}>
           {t('schedule.plusRequested', {
@@ -55,5 +55,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.tint,
   },
-  figures: { justifyContent: 'space-between' },
 });

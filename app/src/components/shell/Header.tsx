@@ -37,7 +37,7 @@ export function Header({ title, isTab, mark, action }: Props) {
       )}
       <Row fills gap="sm" style={styles.title}>
         {mark}
-        <Text variant="heading" role="heading" numberOfLines={1}>
+        <Text variant="heading" role="heading" numberOfLines={2} isCentred>
           {title}
         </Text>
       </Row>
@@ -50,7 +50,7 @@ export function Header({ title, isTab, mark, action }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: size.header, paddingHorizontal: space.xs },
+  header: { minHeight: size.header, padding: space.xs },
   title: { justifyContent: 'center' },
   action: { minWidth: size.target },
 });

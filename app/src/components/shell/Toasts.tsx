@@ -18,7 +18,7 @@ function Message({
   text?: string;
 }) {
   return (
-    <Row style={[styles.message, { backgroundColor: ground }]}>
+    <Row gap="sm" style={[styles.message, { backgroundColor: ground }]}>
       <Glyph icon={icon} color={colors.white} />
       <Text variant="smallStrong" color={colors.white}>
         {text}
@@ -36,18 +36,21 @@ const looks: ToastConfig = {
   ),
 };
 
-/** Sits under the header, so that it covers neither Back nor the main action. */
+/** Sits over the header's title, so that it hides neither Back nor what just changed. */
 export function Toasts() {
   return (
-    <Toast config={looks} topOffset={useSafeAreaInsets().top + size.header} />
+    <Toast config={looks} topOffset={useSafeAreaInsets().top + space.xs} />
   );
 }
 
 const styles = StyleSheet.create({
   message: {
-    marginHorizontal: space.lg,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    minHeight: size.header - space.sm,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    marginHorizontal: size.target + space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.card,
   },
 });

@@ -7,7 +7,7 @@ export function LinkedShiftCard({ shift }: { shift: LinkedShift }) {
   const t = useLabels();
   return (
     <Card title={t('shift')}>
-      <ShiftSummary shift={shift} trailing={null} />
+      <ShiftSummary shift={shift} />
     </Card>
   );
 }

@@ -39,7 +39,7 @@ export function OpenShiftCard({ shift, seenFrom }: Props) {
 
   return (
     <Card onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}>
-      <ShiftSummary shift={shift} distance={distance} trailing={pay} />
+      <ShiftSummary shift={shift} distance={distance} aside={pay} />
       <ShiftTags shift={shift} />
       <ShiftWarning shift={shift} />
     </Card>
@@ -47,5 +47,5 @@ export function OpenShiftCard({ shift, seenFrom }: Props) {
 }
 
 const styles = StyleSheet.create({
-  pay: { maxWidth: '40%', alignItems: 'flex-end' },
+  pay: { alignItems: 'flex-end' },
 });

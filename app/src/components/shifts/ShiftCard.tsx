@@ -10,10 +10,7 @@ export function ShiftCard({ shift }: { shift: Shift & Partial<ShiftDetail> }) {
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}>
-      <ShiftSummary
-        shift={shift}
-        trailing={<ShiftStatusPill shift={shift} />}
-      />
+      <ShiftSummary shift={shift} aside={<ShiftStatusPill shift={shift} />} />
       {shift.status !== 'requested' && <RequestNotice shift={shift} />}
     </Card>
   );

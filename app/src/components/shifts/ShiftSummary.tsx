@@ -14,11 +14,11 @@ type Props = {
   };
   /** How far away the site is, in words. */
   distance?: string;
-  trailing?: ReactNode;
+  aside?: ReactNode;
 };
 
 /** What, where and when, in the site's time. */
-export function ShiftSummary({ shift, distance, trailing }: Props) {
+export function ShiftSummary({ shift, distance, aside }: Props) {
   const format = useFormat();
   const { name, timeZone } = shift.site;
   const unbroken = distance?.replaceAll(' ', NO_BREAK_SPACE);
@@ -27,7 +27,7 @@ export function ShiftSummary({ shift, distance, trailing }: Props) {
       leading={<DateTile date={wallClock(shift.startAt, timeZone).date} />}
       title={shift.role}
       detail={unbroken ? `${name} · ${unbroken}` : name}
-      trailing={trailing}
+      aside={aside}
     >
       <Text variant="small">{format.times(shift, timeZone)}</Text>
     </Summary>

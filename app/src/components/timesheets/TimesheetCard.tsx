@@ -23,7 +23,7 @@ export function TimesheetCard({ entry }: { entry: Entry }) {
     >
       <ShiftSummary
         shift={entry.shift}
-        trailing={<TimesheetPill entry={entry} />}
+        aside={<TimesheetPill entry={entry} />}
       />
       {signed ? (
         <DetailRow

@@ -9,7 +9,7 @@ export function TimesheetHeading({ entry }: { entry: Entry }) {
     <Card>
       <ShiftSummary
         shift={entry.shift}
-        trailing={<TimesheetPill entry={entry} />}
+        aside={<TimesheetPill entry={entry} />}
       />
       <SentBackNotice entry={entry} />
     </Card>

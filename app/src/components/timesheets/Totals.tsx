@@ -4,7 +4,7 @@ import { useFormat } from '../../hooks/useAgency';
 import { useLabels } from '../../hooks/useLabels';
 import { colors, radius, space } from '../../styles/tokens';
 import { wordDuration } from '../../utils/wording';
-import { Column, Row } from '../ui/layout';
+import { Column, Spread } from '../ui/layout';
 import { Text } from '../ui/Text';
 
 type Props = { work: Parameters<typeof estimatePay>[0]; timeZone: string };
@@ -13,7 +13,7 @@ export function Totals({ work, timeZone }: Props) {
   const t = useLabels();
   const format = useFormat();
   return (
-    <Row accessible aria-live="polite" wraps style={styles.totals}>
+    <Spread accessible aria-live="polite" style={styles.totals}>
       <Column>
         <Text variant="subtitle" color={colors.primaryDark}>
           {wordDuration(t, paidMinutes(work))}
@@ -22,16 +22,15 @@ export function Totals({ work, timeZone }: Props) {
           {format.times(work, timeZone)}
         </Text>
       </Column>
-      <Text color={colors.primaryDark}>
+      <Text variant="bodyStrong" color={colors.primaryDark}>
         {t('shift.about', { amount: format.money(estimatePay(work)) })}
       </Text>
-    </Row>
+    </Spread>
   );
 }
 
 const styles = StyleSheet.create({
   totals: {
-    justifyContent: 'space-between',
     padding: space.lg,
     borderRadius: radius.card,
     backgroundColor: colors.tint,

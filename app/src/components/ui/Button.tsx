@@ -67,7 +67,13 @@ export function Button({
             {isRunning || isBusy ? (
               <ActivityIndicator color={ink} />
             ) : (
-              icon && <Glyph icon={icon} color={ink} />
+              icon && (
+                <Glyph
+                  icon={icon}
+                  color={ink}
+                  size={isLarge ? size.iconLarge : size.icon}
+                />
+              )
             )}
             <Text
               variant={isLarge ? 'subtitle' : variant}

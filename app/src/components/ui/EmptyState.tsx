@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors, size, space } from '../../styles/tokens';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, size, space } from '../../styles/tokens';
 import { Glyph, type Icon } from './Glyph';
 import { Column } from './layout';
 import { Text } from './Text';
@@ -15,8 +15,10 @@ type Props = {
 
 export function EmptyState({ icon, title, hint, children }: Props) {
   return (
-    <Column gap="md" style={styles.state}>
-      <Glyph icon={icon} size={size.iconHuge} />
+    <Column gap="lg" style={styles.state}>
+      <View style={styles.disc}>
+        <Glyph icon={icon} size={size.iconHuge} />
+      </View>
       <Column gap="xs">
         <Text variant="heading" isCentred>
           {title}
@@ -40,7 +42,12 @@ const styles = StyleSheet.create({
   state: {
     alignItems: 'center',
     paddingHorizontal: space.lg,
-    paddingVertical: space.xxxl,
+    paddingVertical: space.xxl,
+  },
+  disc: {
+    padding: space.xxl,
+    borderRadius: radius.pill,
+    backgroundColor: colors.tint,
   },
   actions: { minWidth: '60%' },
 });

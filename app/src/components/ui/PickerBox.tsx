@@ -39,7 +39,7 @@ export function PickerBox({
       <FieldBox icon={icon} isInvalid={Boolean(error)}>
         <Touchable
           aria-label={label}
-          aria-valuetext={text}
+          accessibilityValue={{ text }}
           onPress={onOpen}
           style={styles.value}
         >

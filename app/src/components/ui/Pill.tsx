@@ -15,7 +15,7 @@ export function Pill({ label, tone }: { label: string; tone: Tone }) {
 
 const styles = StyleSheet.create({
   pill: {
-    maxWidth: '50%',
+    flexShrink: 1,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.card,

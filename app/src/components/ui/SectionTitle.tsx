@@ -4,7 +4,7 @@ import { space } from '../../styles/tokens';
 import { Row } from './layout';
 import { Text } from './Text';
 
-/** `children` sit at the far end of its line. */
+/** `children` is a plain button, whose words line up with the edge of the cards. */
 export function SectionTitle({
   title,
   children,
@@ -23,5 +23,9 @@ export function SectionTitle({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: space.xxxl, justifyContent: 'space-between' },
+  row: {
+    minHeight: space.xxxl,
+    justifyContent: 'space-between',
+    marginRight: -space.md,
+  },
 });

@@ -12,15 +12,20 @@ type Props<Value> = {
 
 /** Two or three choices side by side. */
 export function Segments<Value>({ options, chosen, onChoose }: Props<Value>) {
+  const isUnanswered = options.every(({ value }) => value !== chosen);
   return (
     <View role="radiogroup" style={styles.track}>
-      {options.map(({ value, label }) => (
+      {options.map(({ value, label }, index) => (
         <Touchable
           key={String(value)}
           role="radio"
           aria-checked={value === chosen}
           onPress={() => onChoose(value)}
-          style={[styles.segment, value === chosen && styles.chosen]}
+          style={[
+            styles.segment,
+            value === chosen && styles.chosen,
+            isUnanswered && index > 0 && styles.divided,
+          ]}
         >
           <Text
             variant="smallStrong"
@@ -52,4 +57,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.inner,
   },
   chosen: { backgroundColor: colors.primary },
+  divided: {
+    borderRadius: 0,
+    borderLeftWidth: size.line,
+    borderLeftColor: colors.border,
+  },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Action } from '../../hooks/useAction';
 import { colors, size, space, tones, type Tone } from '../../styles/tokens';
 import { Card } from './Card';
@@ -6,6 +6,8 @@ import type { Icon } from './Glyph';
 import { IconTile } from './IconTile';
 import { Column } from './layout';
 import { Text } from './Text';
+
+const MOST_TEXT_SCALE_IN_PAIRS = 1.3;
 
 type Props = {
   icon: Icon;
@@ -15,14 +17,19 @@ type Props = {
   onPress: Action;
 };
 
-/** A count on Home. Two fit on a line. */
+/** A count on Home. Two share a line unless text is large, and a nought is grey. */
 export function StatTile({ icon, tone, count, label, onPress }: Props) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card
       onPress={onPress}
-      style={[styles.tile, { borderLeftColor: tones[tone].ink }]}
+      style={[
+        styles.tile,
+        fontScale > MOST_TEXT_SCALE_IN_PAIRS && styles.alone,
+        count > 0 && { borderLeftColor: tones[tone].ink },
+      ]}
     >
-      <IconTile icon={icon} tone={tone} />
+      <IconTile icon={icon} tone={count > 0 ? tone : 'grey'} />
       <Column fills>
         <Text variant="heading">{count}</Text>
         <Text variant="caption" color={colors.muted}>
@@ -41,6 +48,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     padding: space.md,
+    paddingRight: space.sm,
     borderLeftWidth: size.accentLine,
   },
+  alone: { flexBasis: '100%' },
 });

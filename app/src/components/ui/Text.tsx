@@ -1,6 +1,9 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { colors, type } from '../../styles/tokens';
 
+/** Large text settings grow type up to this size, so titles grow less than the rest. */
+const LARGEST_FONT = 40;
+
 type Props = TextProps & {
   variant?: keyof typeof type;
   color?: string;
@@ -16,6 +19,7 @@ export function Text({
 }: Props) {
   return (
     <NativeText
+      maxFontSizeMultiplier={LARGEST_FONT / type[variant].fontSize}
       {...props}
       style={[
         styles.text,
@@ -29,6 +33,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centred: { textAlign: 'center' },
 });

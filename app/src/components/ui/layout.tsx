@@ -31,8 +31,23 @@ export function Row({
   );
 }
 
+/** Two things at either end of a line. Short of room, the second drops under the first. */
+export function Spread({ style, ...props }: Omit<Props, 'gap'>) {
+  return (
+    <Column
+      {...props}
+      style={[styles.row, styles.wraps, styles.spread, style]}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   fills: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wraps: { flexWrap: 'wrap' },
+  spread: {
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
 });

@@ -9,7 +9,7 @@ import { LinkedShiftCard } from '../../components/shifts/LinkedShiftCard';
 import { Card } from '../../components/ui/Card';
 import { DetailRow } from '../../components/ui/DetailRow';
 import { Footer } from '../../components/ui/Footer';
-import { Column, Row } from '../../components/ui/layout';
+import { Spread } from '../../components/ui/layout';
 import { Loaded } from '../../components/ui/Loaded';
 import { Scroll } from '../../components/ui/Scroll';
 import { Text } from '../../components/ui/Text';
@@ -33,14 +33,12 @@ export function ExpenseScreen({
             <Scroll onRefresh={query.refetch}>
               <ExpenseProgress claim={claim} />
               <Card>
-                <Row>
-                  <Column fills>
-                    <Text variant="headline" color={colors.primaryDark}>
-                      {format.money(claim.amount, claim.currency)}
-                    </Text>
-                  </Column>
+                <Spread>
+                  <Text variant="headline" color={colors.primaryDark}>
+                    {format.money(claim.amount, claim.currency)}
+                  </Text>
                   <ExpenseStatusPill claim={claim} />
-                </Row>
+                </Spread>
                 <Text selectable>{claim.description}</Text>
                 <DetailRow
                   label={t('expense.category')}

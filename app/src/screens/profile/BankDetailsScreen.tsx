@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'react-native-feather/icons/CreditCard';
+import Edit2 from 'react-native-feather/icons/Edit2';
+import Plus from 'react-native-feather/icons/Plus';
 import { BankCard } from '../../components/profile/BankCard';
 import { Screen } from '../../components/shell/Screen';
 import { Button } from '../../components/ui/Button';
@@ -33,6 +35,7 @@ export function BankDetailsScreen() {
             </Scroll>
             <Footer>
               <Button
+                icon={active || change ? Edit2 : Plus}
                 label={t(active || change ? 'bank.change' : 'bank.add')}
                 onPress={() => navigation.navigate('BankForm')}
               />

@@ -15,7 +15,7 @@ import { ShiftTerms } from '../../components/shifts/ShiftTerms';
 import { TimesheetButton } from '../../components/timesheets/TimesheetButton';
 import { Card } from '../../components/ui/Card';
 import { Footer } from '../../components/ui/Footer';
-import { Column, Row } from '../../components/ui/layout';
+import { Column, Spread } from '../../components/ui/layout';
 import { Loaded } from '../../components/ui/Loaded';
 import { Scroll } from '../../components/ui/Scroll';
 import { Text } from '../../components/ui/Text';
@@ -63,15 +63,15 @@ export function ShiftScreen({ route }: StaticScreenProps<{ shiftId: string }>) {
         {shift => (
           <>
             <Scroll onRefresh={query.refetch}>
-              <Row>
-                <Column fills>
+              <Column gap="xs">
+                <Spread>
                   <Text variant="title">{shift.role}</Text>
-                  <Text variant="small" color={colors.muted} selectable>
-                    {shift.site.name}, {shift.site.address}
-                  </Text>
-                </Column>
-                <ShiftStatusPill shift={shift} />
-              </Row>
+                  <ShiftStatusPill shift={shift} />
+                </Spread>
+                <Text variant="small" color={colors.muted} selectable>
+                  {shift.site.name}, {shift.site.address}
+                </Text>
+              </Column>
               <ShiftTags shift={shift} />
               <RequestNotice shift={shift} />
               <ShiftMap site={shift.site} />

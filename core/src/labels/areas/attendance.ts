@@ -5,7 +5,7 @@ export const attendanceLabels = {
   'checkIn.skipPosition': 'Carry on without it',
   'checkIn.outside': 'You seem to be {{distance}} from {{site}}',
   'checkIn.outsideHint':
-    'You need to be within {{radius}}. Your phone is sure to {{accuracy}}. Try again, or give a reason.',
+    'You need to be within {{radius}}. Your position is accurate to {{accuracy}}. Try again, or give a reason.',
   'checkIn.denied': 'Location is off for this app',
   'checkIn.deniedHint': 'Allow it in settings and try again, or give a reason.',
   'checkIn.noFix': 'Your phone can’t find your position',
@@ -20,7 +20,7 @@ export const attendanceLabels = {
 
   'checkOut.title': '{CheckOut} now?',
   'checkOut.early':
-    'Your {shift} runs until {{time}}. You can’t {checkIn} to it again.',
+    'Your {shift} runs until {{time}}. You won’t be able to {checkIn} again.',
   'checkOut.done': 'You are checked out',
 
   'attendance.title': 'Attendance',

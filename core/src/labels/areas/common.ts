@@ -18,7 +18,7 @@ export const commonLabels = {
   'discard.confirm': 'Discard',
 
   'state.loading': 'Loading',
-  'state.offline': 'Offline. Showing what is saved on this phone.',
+  'state.offline': 'Offline. Showing what is saved.',
   'state.offlineWaiting': 'Offline. {{n}} to send when you reconnect.',
   'state.queued': 'Queued',
   'state.refused': 'Not accepted',

@@ -2,7 +2,7 @@ export const outboxLabels = {
   'outbox.waiting': 'Still trying to send {{n}}. Keep the app open.',
   'outbox.refused': '{{n}} could not be sent. See why.',
   'outbox.hint':
-    'These are saved on this phone. Those that are queued are sent while the app is open.',
+    'These are saved on this phone. Keep the app open to send what is queued.',
   'outbox.empty': 'Nothing is waiting',
   'outbox.emptyHint': 'What you do with no signal waits here.',
   'outbox.tryNow': 'Try now',

@@ -89,7 +89,7 @@ export const profileLabels = {
   'document.file': 'Copy of the document',
   'document.submit': 'Send for checking',
   'document.sent': 'Sent to your {agency}',
-  'document.sentOn': 'Sent {{date}}',
+  'document.sentOn': '{{type}}, sent {{date}}',
   'document.validUntil': 'Valid until {{date}}',
   'document.noExpiry': 'No expiry date',
   'document.expiringTile': 'Expiring soon',

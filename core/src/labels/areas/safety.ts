@@ -1,7 +1,7 @@
 export const safetyLabels = {
   'welfare.question': 'Are you OK?',
   'welfare.at': '{WelfareCheck} at {{site}}.',
-  'welfare.alertIn': 'With no answer, your {agency} is alerted in',
+  'welfare.alertIn': 'Answer, or your {agency} is alerted in',
   'welfare.overdue':
     'This is overdue. Answer now, so your {agency} knows how you are.',
   'welfare.ok': "I'm OK",

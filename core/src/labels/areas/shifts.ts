@@ -42,7 +42,7 @@ export const shiftLabels = {
   'shift.accept': 'Accept',
   'shift.request': 'Request',
   'shift.accepted': 'Added to your {schedule}',
-  'shift.requested': 'Requested. Your {agency} will confirm it.',
+  'shift.requested': 'Request sent to your {agency}',
   'shift.map': 'Map of {{site}}',
   'shift.fence': '{CheckIn} within {{radius}} of here',
   'shift.shortRest': 'Only {{rest}} of rest between {shifts}',
