@@ -1,6 +1,5 @@
 import { userSchema } from '@rotalight/core/staff/user';
 import { useEffect } from 'react';
-import { shallowEqual } from 'react-redux';
 import { useAccount } from './useAccount';
 import { useProfile } from './useProfile';
 import { useServices } from './useServices';
@@ -13,6 +12,7 @@ export function useUserFromProfile() {
 
   useEffect(() => {
     const latest = userSchema.safeParse(profile).data;
-    if (latest && !shallowEqual(latest, user)) void session.changeUser(latest);
+    if (latest && JSON.stringify(latest) !== JSON.stringify(user))
+      void session.changeUser(latest);
   }, [profile, user, session]);
 }
