@@ -98,6 +98,10 @@ test('while a check-out is unsent, Home says that the agency may be alerted', as
 test('after a refused check-in, Home says that nobody is watching', async () => {
   const { phone, shift } = await aPhoneOnLoneShift(server, { isOnline: false });
   await server.query('update sites set lat = 52 where id = $1', [shift.siteId]);
+  // Or the check-in would stand, as it is inside the site's former fence.
+  await server.query('delete from former_assignments where shift_id = $1', [
+    shift.id,
+  ]);
   phone.setOnline(true);
   await screen.findByText(/^You are not checked in/);
   expect(screen.getByText(/^Nobody is watching/)).toBeOnTheScreen();
