@@ -49,3 +49,11 @@ test('the menu follows the agency’s order', async () => {
     'Schedule',
   );
 });
+
+test('the menu opens the agency’s privacy policy', async () => {
+  const privacyUrl = 'https://example.com/privacy';
+  const agency = await anAgency(server, { privacyUrl });
+  const phone = await aPhoneOf(server, await aWorker(agency));
+  await openFromMenu('Privacy policy');
+  expect(phone.openedUrls).toEqual([privacyUrl]);
+});

@@ -1,6 +1,7 @@
 import { visibleMenu } from '@rotalight/core/agency/menu';
 import { fullName } from '@rotalight/core/staff/user';
 import { ScrollView, StyleSheet } from 'react-native';
+import Lock from 'react-native-feather/icons/Lock';
 import LogOut from 'react-native-feather/icons/LogOut';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Avatar } from '../components/ui/Avatar';
@@ -11,6 +12,7 @@ import { Text } from '../components/ui/Text';
 import { useAccount } from '../hooks/useAccount';
 import { useAgency } from '../hooks/useAgency';
 import { useLabels } from '../hooks/useLabels';
+import { useDevice } from '../hooks/useServices';
 import { useSignOut } from '../hooks/useSignOut';
 import { colors, size, space } from '../styles/tokens';
 import { useDestinations } from './useDestinations';
@@ -19,6 +21,8 @@ export function Menu({ onLeave }: { onLeave: () => void }) {
   const t = useLabels();
   const { user } = useAccount();
   const agency = useAgency();
+  const { privacyUrl } = agency.config;
+  const { system } = useDevice();
   const destinations = useDestinations();
   const signOut = useSignOut();
 
@@ -55,6 +59,14 @@ export function Menu({ onLeave }: { onLeave: () => void }) {
               );
             })}
           </Column>
+          {privacyUrl ? (
+            <MenuRow
+              role="menuitem"
+              icon={Lock}
+              label={t('privacyPolicy')}
+              onPress={() => system.openUrl(privacyUrl)}
+            />
+          ) : null}
           <MenuRow
             role="menuitem"
             icon={LogOut}

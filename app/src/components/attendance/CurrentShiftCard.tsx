@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { AttendanceButton } from './AttendanceButton';
 import { AttendanceNotice } from './AttendanceNotice';
-import { ShiftTimer } from './ShiftTimer';
+import { ElapsedTime } from './ElapsedTime';
 
 /** A running shift needs no date, so its site leads. */
 function Heading({ shift }: { shift: ShiftDetail }) {
@@ -42,7 +42,7 @@ export function CurrentShiftCard({ shift }: { shift: ShiftDetail }) {
         <Heading shift={shift} />
       </Touchable>
       {shift.attendance && (
-        <ShiftTimer since={shift.attendance.checkInDeviceAt} />
+        <ElapsedTime since={shift.attendance.checkInDeviceAt} />
       )}
       <AttendanceNotice shift={shift} />
       <WelfareNotice shift={shift} />

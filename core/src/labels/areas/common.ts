@@ -1,5 +1,6 @@
 export const commonLabels = {
   menu: 'Menu',
+  privacyPolicy: 'Privacy policy',
   'action.back': 'Back',
   'action.cancel': 'Cancel',
   'action.clear': 'Clear {{field}}',

@@ -4,7 +4,7 @@ import { colors } from '../../styles/tokens';
 import { TimerDigits } from './TimerDigits';
 
 /** Its own component, so that a tick redraws nothing else. */
-export function ShiftTimer({ since }: { since: string }) {
+export function ElapsedTime({ since }: { since: string }) {
   const ms = toMs(useNow(SECOND_MS)) - toMs(since);
   return <TimerDigits ms={ms} color={colors.primaryDark} hasHours />;
 }
