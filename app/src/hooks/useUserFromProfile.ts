@@ -1,4 +1,5 @@
 import { userSchema } from '@rotalight/core/staff/user';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccount } from './useAccount';
 import { useProfile } from './useProfile';
@@ -12,7 +13,7 @@ export function useUserFromProfile() {
 
   useEffect(() => {
     const latest = userSchema.safeParse(profile).data;
-    if (latest && JSON.stringify(latest) !== JSON.stringify(user))
+    if (latest && replaceEqualDeep(user, latest) !== user)
       void session.changeUser(latest);
   }, [profile, user, session]);
 }

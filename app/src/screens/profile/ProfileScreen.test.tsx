@@ -49,6 +49,22 @@ test('terms that the agency changed are kept with the sign-in', async () => {
   });
 });
 
+test('a profile with an address, and no change, leaves the sign-in alone', async () => {
+  const worker = await someone();
+  await worker.put('/profile', {
+    firstName: 'Ana',
+    lastName: 'Costa',
+    address: { line1: '1 Mill Lane', city: 'Leeds' },
+  });
+  const phone = await aPhoneOf(server, worker);
+  const write = jest.spyOn(phone.device.keychain, 'write');
+
+  await openFromMenu('Profile');
+  await screen.findByText(/1 Mill Lane/);
+
+  expect(write).not.toHaveBeenCalled();
+});
+
 test('a profile that was never opened is readable offline', async () => {
   const worker = await someone();
   await anItem(worker, { kind: 'language', title: 'Portuguese' });
