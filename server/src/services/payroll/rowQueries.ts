@@ -34,7 +34,8 @@ export function countUnexported(db: Db, agencyId: string) {
   return db.one<Unexported>(sql`
     select
       (select count(*)::integer from timesheets join users on users.id = user_id
-        where ${isUnpaid(agencyId)} and ${isEmployee}) as timesheets,
+        where ${isUnpaid(agencyId)}
+          and users.agency_id = ${agencyId} and ${isEmployee}) as timesheets,
       (select count(*)::integer from expense_claims
         where ${isUnexportedClaim(agencyId)}) as expenses`);
 }

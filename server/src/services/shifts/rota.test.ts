@@ -50,6 +50,15 @@ test('a day counts its shifts and its unfilled ones, but no cancelled one', asyn
   ]);
 });
 
+test('a shift just before the first day is not counted', async () => {
+  const agency = await anAgency(server);
+  await aShift(agency, { startAt: today('23:15'), endAt: today('23:55') });
+  const { body } = await agency.coordinator.get(
+    '/admin/shifts/days?from=2027-03-02&to=2027-03-08',
+  );
+  assert.deepEqual(body.items, []);
+});
+
 test('a candidate on another shift is blocked', async () => {
   const { agency, worker, candidates } = await aVacancy();
   await aShift(agency, { assigneeId: worker.id });

@@ -28,17 +28,18 @@ import { startingAbout, startingBetween } from './startingBetween';
 
 const nameKey = z.tuple([freeText, freeText, id]);
 
-function rotaOf(agencyId: string, query: Partial<RotaDaysQuery>) {
+/** It takes in some shifts of the days on either side. */
+function rotaAbout(agencyId: string, query: Partial<RotaDaysQuery>) {
   return sql`
     shifts join sites on sites.id = shifts.site_id
     where shifts.agency_id = ${agencyId}
-      ${startingAbout(agencyId, query)} ${startingBetween(query)}
+      ${startingAbout(agencyId, query)}
       ${query.siteId ? sql`and shifts.site_id = ${query.siteId}` : empty}`;
 }
 
 export async function selectRota(db: Db, agencyId: string, query: RotaQuery) {
   const rows = await db.many<Row<RotaShift>>(sql`
-    select ${rotaColumns} from ${rotaOf(agencyId, query)}
+    select ${rotaColumns} from ${rotaAbout(agencyId, query)} ${startingBetween(query)}
     ${query.status ? sql`and shifts.status = ${query.status}` : empty}
     ${inPage(query)}`);
   return toShiftPage(rows.map(withPay), query);
@@ -50,14 +51,17 @@ export async function selectRotaDays(
   query: RotaDaysQuery,
 ) {
   // Finding a date is slow, so shifts that start together are counted first.
+  // Naming each status lets one index answer, without reading the table.
   const items = await db.many<RotaDay>(sql`
-    select date, sum(shifts)::int as shifts, sum(unfilled)::int as unfilled
-    from (
+    with starts as materialized (
       select ${startDateAtSite} as date, count(*) as shifts,
         count(*) filter (where shifts.status = 'open') as unfilled
-      from ${rotaOf(agencyId, query)} and shifts.status <> 'cancelled'
+      from ${rotaAbout(agencyId, query)} and shifts.status in
+        ('open', 'requested', 'assigned', 'inProgress', 'completed')
       group by shifts.start_at, sites.time_zone
-    ) starts
+    )
+    select date, sum(shifts)::int as shifts, sum(unfilled)::int as unfilled
+    from starts where date between ${query.from} and ${query.to}
     group by date order by date`);
   return { items, nextCursor: null };
 }
