@@ -33,7 +33,7 @@ test.each([
   const { phone } = await anOpenExpenseForm(server);
   await attach(phone, file, 'Choose a PDF');
   expect(await screen.findByText(message)).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/^Remove/)).toBeNull();
+  expect(screen.queryByLabelText(/^Remove/)).not.toBeOnTheScreen();
 });
 
 test('a denied camera says how to allow it', async () => {

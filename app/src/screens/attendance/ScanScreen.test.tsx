@@ -84,5 +84,5 @@ test('with the module off, there is nothing to scan', async () => {
   await coordinator.patch('/admin/config', { enabledModules: [] });
   await aPhoneOf(server, worker);
   await screen.findByText('Need help');
-  expect(screen.queryByText('Scan checkpoint')).toBeNull();
+  expect(screen.queryByText('Scan checkpoint')).not.toBeOnTheScreen();
 });

@@ -94,5 +94,5 @@ test('switching chat off takes it from Home and the tabs at once', async () => {
   await waitFor(() =>
     expect(screen.queryByRole('tab', { name: /Chat/ })).not.toBeOnTheScreen(),
   );
-  expect(screen.queryByText('Unread messages')).toBeNull();
+  expect(screen.queryByText('Unread messages')).not.toBeOnTheScreen();
 });

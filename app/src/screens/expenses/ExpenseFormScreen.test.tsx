@@ -198,7 +198,7 @@ test('a mended claim takes the place of the refused one', async () => {
   await tap('Category');
   await tap('Fares');
   await submit();
-  expect(screen.queryByText('Not accepted')).toBeNull();
+  expect(screen.queryByText('Not accepted')).not.toBeOnTheScreen();
   expect(await storedClaims()).toMatchObject([{ category: 'Fares' }]);
 });
 

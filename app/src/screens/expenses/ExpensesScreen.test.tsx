@@ -30,7 +30,7 @@ test('a draft outlives the app and its temporary files, and becomes the claim', 
   await tap('Submit');
   await screen.findByText('Submitted');
 
-  expect(screen.queryByText('Draft')).toBeNull();
+  expect(screen.queryByText('Draft')).not.toBeOnTheScreen();
   expect(await storedClaims()).toMatchObject([
     { amount: '25.40', receipt: { mime: 'image/jpeg' } },
   ]);

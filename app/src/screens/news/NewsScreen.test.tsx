@@ -31,7 +31,7 @@ test('opening an item clears its unread mark', async () => {
   await openItem();
   await tap('Back');
   await screen.findByRole('button', { name: /New uniforms/ });
-  expect(screen.queryByText('New')).toBeNull();
+  expect(screen.queryByText('New')).not.toBeOnTheScreen();
 });
 
 test('an item read with no signal is marked on the server after a restart', async () => {
@@ -64,14 +64,14 @@ test('an http link is only text', async () => {
   await lookAtNews('See the [sizes](http://example.com/sizes).');
   await openItem();
   expect(screen.getByText('sizes')).toBeOnTheScreen();
-  expect(screen.queryByRole('link')).toBeNull();
+  expect(screen.queryByRole('link')).not.toBeOnTheScreen();
 });
 
 test('a picture from another host shows as its words', async () => {
   await lookAtNews('![The jacket](https://example.com/jacket.png)');
   await openItem();
   expect(screen.getByText('The jacket')).toBeOnTheScreen();
-  expect(screen.UNSAFE_queryByType(Image)).toBeNull();
+  expect(screen.UNSAFE_queryByType(Image)).not.toBeOnTheScreen();
 });
 
 test('a withdrawn item leaves the open list', async () => {

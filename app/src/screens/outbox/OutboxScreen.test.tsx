@@ -38,7 +38,7 @@ async function openRefusal() {
 describe('the strip', () => {
   test('it speaks up only once a send is slow', async () => {
     const { phone } = await aStuckTimesheet();
-    expect(screen.queryByText(/Still trying/)).toBeNull();
+    expect(screen.queryByText(/Still trying/)).not.toBeOnTheScreen();
 
     await phone.setTime(today('08:46'));
 
@@ -82,7 +82,7 @@ describe('a refused write', () => {
 
     const { items } = (await worker.get('/timesheets')).body;
     expect(items).toMatchObject([{ notes: 'Covered the desk' }]);
-    expect(screen.queryByText(/could not be sent/)).toBeNull();
+    expect(screen.queryByText(/could not be sent/)).not.toBeOnTheScreen();
   });
 
   test('an expense leads back to its form, filled in', async () => {

@@ -84,7 +84,9 @@ test('Home warns of an expiry until a newer document is verified', async () => {
   phone.setForeground(false);
   await aVerifiedDocument(agency, worker, { expiresOn: '2030-03-31' });
   phone.setForeground(true);
-  await waitFor(() => expect(screen.queryByText('Expiring soon')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Expiring soon')).not.toBeOnTheScreen(),
+  );
 });
 
 test('a document expires on a phone with no signal', async () => {

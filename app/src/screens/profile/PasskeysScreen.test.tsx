@@ -38,14 +38,14 @@ test('a passkey signs the worker in with nothing typed', async () => {
 test('the offer can be dismissed', async () => {
   await reachTheOffer();
   await tap('Not now');
-  expect(screen.queryByText(OFFER)).toBeNull();
+  expect(screen.queryByText(OFFER)).not.toBeOnTheScreen();
 });
 
 test('the offer is not made again at the next launch', async () => {
   const phone = await reachTheOffer();
   phone.restart();
   await screen.findByText('No upcoming shifts');
-  expect(screen.queryByText(OFFER)).toBeNull();
+  expect(screen.queryByText(OFFER)).not.toBeOnTheScreen();
 });
 
 test('taking up the offer late asks for a fresh sign-in', async () => {

@@ -29,7 +29,7 @@ test('a changed name reaches the menu as well as the profile', async () => {
   await typeInto('Last name', 'Costa');
   await save();
   await waitFor(() =>
-    expect(screen.getAllByText('Ana Costa', anywhere)).toHaveLength(2),
+    expect(screen.getAllByText('Ana Costa', anywhere).length).toBe(2),
   );
 });
 

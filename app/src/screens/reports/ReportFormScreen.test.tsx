@@ -113,7 +113,9 @@ test('a shift has no report button while the module is off', async () => {
   await screen.findByRole('button', { name: 'Report' });
   await coordinator.patch('/admin/config', { enabledModules: [] });
   await waitFor(() =>
-    expect(screen.queryByRole('button', { name: 'Report' })).toBeNull(),
+    expect(
+      screen.queryByRole('button', { name: 'Report' }),
+    ).not.toBeOnTheScreen(),
   );
 });
 
@@ -165,7 +167,7 @@ test('a refused report opens filled in, and is replaced once mended', async () =
   await tap('Remove Attachment 1');
   await submit();
 
-  expect(screen.queryByText('Not accepted')).toBeNull();
+  expect(screen.queryByText('Not accepted')).not.toBeOnTheScreen();
   expect(await storedReports()).toMatchObject([
     { answers: { what: 'A leak' } },
   ]);

@@ -136,7 +136,7 @@ test('the prompt covers an open dialog', async () => {
   await screen.findByText('Check out now?');
   await phone.setTime(today('09:45'));
   await screen.findByText(QUESTION);
-  expect(screen.queryByText('Check out now?')).toBeNull();
+  expect(screen.queryByText('Check out now?')).not.toBeOnTheScreen();
 });
 
 test('the prompt puts the keyboard away', async () => {

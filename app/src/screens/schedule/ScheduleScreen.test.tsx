@@ -119,5 +119,5 @@ test('availability is hidden while its module is off', async () => {
     enabledModules: ['schedule'],
   });
   await openSchedule(worker);
-  expect(screen.queryByText(/availab/i)).toBeNull();
+  expect(screen.queryByText(/availab/i)).not.toBeOnTheScreen();
 });

@@ -73,7 +73,7 @@ test('a submitted timesheet is read-only', async () => {
   await openForm({ worker });
 
   await screen.findByText('Signed by');
-  expect(screen.queryByLabelText('Break in minutes')).toBeNull();
+  expect(screen.queryByLabelText('Break in minutes')).not.toBeOnTheScreen();
 });
 
 test('a rejected timesheet shows why, and is corrected from what was sent', async () => {

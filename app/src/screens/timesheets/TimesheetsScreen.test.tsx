@@ -37,7 +37,7 @@ test('acceptance 2: renamed to Hours, the menu and the titles say Hours', async 
   ).toBeOnTheScreen();
   await tap(/Receptionist/);
   await screen.findByRole('button', { name: 'Submit hours' });
-  expect(screen.queryByText(/timesheet/i)).toBeNull();
+  expect(screen.queryByText(/timesheet/i)).not.toBeOnTheScreen();
 });
 
 test('a shift from months ago that was never signed comes first', async () => {
@@ -75,5 +75,5 @@ test('with timesheets switched off, Home doesn’t mention them', async () => {
   await aPhoneOf(server, worker);
 
   await screen.findByText('No upcoming shifts');
-  expect(screen.queryByText(/timesheet/i)).toBeNull();
+  expect(screen.queryByText(/timesheet/i)).not.toBeOnTheScreen();
 });
