@@ -1,6 +1,6 @@
-import { nameTestDatabase } from './testDatabaseName';
 import { migrate } from '@rotalight/server/database/migrate';
 import { createDatabase, databaseUrl } from '../databases';
+import { nameTestDatabase } from './testDatabaseName';
 
 /** A migrated database: cloned when `npm test` has made a template. */
 export async function createTestDatabase(): Promise<string> {

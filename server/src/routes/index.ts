@@ -1,7 +1,6 @@
-import { approvalRoutes } from './approvals';
-import { importRoutes } from './imports';
 import { agencyRoutes } from './agency';
 import { alertRoutes } from './alerts';
+import { approvalRoutes } from './approvals';
 import { attendanceRoutes } from './attendance';
 import { authRoutes } from './auth';
 import { availabilityRoutes } from './availability';
@@ -12,6 +11,7 @@ import { documentRoutes } from './documents';
 import { expenseRoutes } from './expenses';
 import { fileRoutes } from './files';
 import { healthRoutes } from './health';
+import { importRoutes } from './imports';
 import { newsRoutes } from './news';
 import { notificationRoutes } from './notifications';
 import { passkeyRoutes } from './passkeys';
