@@ -6,7 +6,7 @@ import type { Cast } from './cast';
 export async function seedAvailability({ employee, subcontractor }: Cast) {
   const today = wallClock(new Date(), 'Europe/London').date;
 
-  await aBlock(employee, { fromDate: addDays(today, 3) });
+  await aBlock(employee, { fromDate: addDays(today, 8) });
   await aBlock(employee, {
     fromDate: addDays(today, 18),
     toDate: addDays(today, 19),
@@ -17,7 +17,7 @@ export async function seedAvailability({ employee, subcontractor }: Cast) {
     rrule: 'FREQ=WEEKLY',
   });
   await aBlock(employee, {
-    fromDate: addDays(today, 1),
+    fromDate: addDays(today, 3),
     startTime: '18:30',
     endTime: '21:00',
     rrule: 'FREQ=WEEKLY;INTERVAL=2;COUNT=6',

@@ -16,6 +16,6 @@ export async function attach(
   await tap('Add a photo or PDF');
   await tap(source);
   await waitFor(() =>
-    expect(screen.queryByRole('button', { busy: true })).toBeNull(),
+    expect(screen.queryByRole('button', { busy: true })).not.toBeOnTheScreen(),
   );
 }
