@@ -83,6 +83,6 @@ test('with the module off, there is nothing to scan', async () => {
   await aCheckpoint(agency, shift.siteId);
   await coordinator.patch('/admin/config', { enabledModules: [] });
   await aPhoneOf(server, worker);
-  await screen.findByText('Need help');
+  await screen.findByText('Check out');
   expect(screen.queryByText('Scan checkpoint')).not.toBeOnTheScreen();
 });

@@ -4,8 +4,11 @@ import { ComingUp } from '../../components/home/ComingUp';
 import { NoShifts } from '../../components/home/NoShifts';
 import { Tiles } from '../../components/home/Tiles';
 import { PasskeyOffer } from '../../components/profile/PasskeyOffer';
+import { HelpButton } from '../../components/safety/HelpButton';
 import { SafetyBanners } from '../../components/safety/SafetyBanners';
 import { Screen } from '../../components/shell/Screen';
+import { Footer } from '../../components/ui/Footer';
+import { Column } from '../../components/ui/layout';
 import { Loaded } from '../../components/ui/Loaded';
 import { Logo } from '../../components/ui/Logo';
 import { Scroll } from '../../components/ui/Scroll';
@@ -40,7 +43,15 @@ export function HomeScreen() {
   const myShifts = useMyShifts();
   return (
     <Screen title={t('appName')} mark={<Logo size={size.iconLarge} />}>
-      <Loaded query={myShifts}>{shifts => <Today shifts={shifts} />}</Loaded>
+      <Column fills>
+        <Loaded query={myShifts}>{shifts => <Today shifts={shifts} />}</Loaded>
+      </Column>
+      {/* Until it knows their shifts, the phone can't tell that they aren't on one. */}
+      {!myShifts.data && (
+        <Footer>
+          <HelpButton />
+        </Footer>
+      )}
     </Screen>
   );
 }

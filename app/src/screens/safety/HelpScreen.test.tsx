@@ -2,7 +2,7 @@ import { places, today } from '@rotalight/dev/testing/builders';
 import { eventually } from '@rotalight/dev/testing/eventually';
 import { openFromMenu, tap } from '@rotalight/dev/testing/gestures';
 import { aPhoneOnLoneShift } from '@rotalight/dev/testing/lonePhone';
-import { aPhoneOf } from '@rotalight/dev/testing/phone';
+import { aPhone, aPhoneOf } from '@rotalight/dev/testing/phone';
 import {
   aCheckpoint,
   aLoneShift,
@@ -17,6 +17,14 @@ const RECEIVED = 'Your agency has your alert';
 async function askForHelp() {
   await tap('Need help');
   await tap('Send the alert');
+}
+
+async function aPhoneWithoutShifts() {
+  const lone = await aWatchedShift(server);
+  const phone = await aPhone(server);
+  phone.network.sabotage(call => call === 'GET /shifts' && 500);
+  await phone.signIn(lone.worker);
+  return { ...lone, phone };
 }
 
 const expectAlert = (lone, fields = {}) =>
@@ -42,8 +50,28 @@ test('the screen follows a call from unsent, to received, to acknowledged', asyn
 test('help is on offer on an ordinary shift, before the check-in too', async () => {
   const ordinary = await aLoneShift(server, { loneWorker: false });
   await aPhoneOf(server, ordinary.worker);
+  await screen.findByRole('button', { name: 'Check in' });
   await askForHelp();
   await expectAlert(ordinary, { shiftId: ordinary.shift.id });
+});
+
+test('help is on offer on a phone that has yet to get the worker’s shifts', async () => {
+  const lone = await aPhoneWithoutShifts();
+  await askForHelp();
+  await expectAlert(lone, { shiftId: lone.shift.id });
+});
+
+test('the question about help outlasts the arrival of the shifts', async () => {
+  const lone = await aPhoneWithoutShifts();
+  await tap('Need help');
+  lone.phone.network.sabotage(() => undefined);
+  lone.phone.setOnline(false);
+  lone.phone.setOnline(true);
+  await screen.findByText('Check out', { includeHiddenElements: true });
+
+  await tap('Send the alert');
+
+  await expectAlert(lone);
 });
 
 test('help goes at once while another write keeps getting 500', async () => {
