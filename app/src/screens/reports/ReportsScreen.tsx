@@ -24,7 +24,7 @@ export function ReportsScreen({
         query={{
           ...reports,
           // The forms show even while the reports can't be fetched.
-          data: reports.data ?? [],
+          data: reports.data ?? (forms.data ? [] : undefined),
           refetch: () => Promise.all([forms.refetch(), reports.refetch()]),
         }}
         header={
