@@ -17,6 +17,12 @@ create index on sites using gin ((name || ' ' || address) gin_trgm_ops);
 create index on sites (agency_id, lat);
 create index on sites (agency_id, time_zone);
 
+-- The ways in which people type one name come to one value.
+create function plain_name(name text) returns text language sql immutable as $$
+  select regexp_replace(replace(lower(normalize(name)), '’', ''''), '[\s\u00a0]+', ' ', 'g')
+$$;
+create index on sites (agency_id, plain_name(name));
+
 -- Steps through the index from one zone to the next, as `distinct` would read
 -- every site.
 create function zones_of(agency uuid) returns setof text language sql stable as $$

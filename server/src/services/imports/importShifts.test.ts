@@ -121,3 +121,27 @@ test('a row with the id of another agency’s worker is named', async () => {
   const { body } = await importCsv(`${HEADER},assigneeId\n${ROW},${id}`);
   assert.deepEqual(Object.keys(body.fields), ['Row 2, assigneeId']);
 });
+
+async function importAt(typedName, ...siteNames) {
+  const agency = await anAgency(server);
+  for (const name of siteNames) await aSite(agency, { name });
+  const row = ROW.replace('Harbour House', typedName);
+  return (await importCsv(`${HEADER}\n${row}`, agency)).body;
+}
+
+const waysToTypeAName = {
+  'a straight apostrophe': "Zoë's Café",
+  'two spaces': 'Zoë’s  Café',
+  'a no-break space': 'Zoë’s\u00a0Café',
+  'accents apart from their letters': 'Zoë’s Café'.normalize('NFD'),
+};
+for (const [way, typedName] of Object.entries(waysToTypeAName)) {
+  test(`a site’s name is found with ${way}`, async () => {
+    assert.deepEqual(await importAt(typedName, 'Zoë’s Café'), { created: 1 });
+  });
+}
+
+test('a name that two sites share is refused', async () => {
+  const { fields } = await importAt('Depot', 'Depot', 'DEPOT');
+  assert.match(fields['Row 2, site'], /Two sites are called/);
+});

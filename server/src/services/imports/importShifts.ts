@@ -1,29 +1,23 @@
 import { newShiftSchema } from '@rotalight/core/shifts/schemas';
 import { periodOn } from '@rotalight/core/shifts/series';
-import type { Site } from '@rotalight/core/sites/schemas';
 import type { User } from '@rotalight/core/staff/user';
 import type { CallerContext } from '../../context';
 import { selectAgency } from '../agency/queries';
 import { parseInput } from '../parseInput';
 import { invalidFields } from '../refusals';
 import { createShifts, OverlappingShifts } from '../shifts/createShifts';
-import { selectSites } from '../sites/queries';
+import { selectSitesNamed, type NamedSite } from '../sites/queries';
 import { selectActiveWorkers } from '../staff/queries';
 import { badRows, openCsv } from './openCsv';
 import { shiftLayout } from './shiftLayout';
 
-function siteFinder(sites: Site[]) {
-  const keyOf = (name: string) =>
-    name.normalize().toLowerCase().replace(/\s+/g, ' ').replaceAll('’', "'");
-  const byName = new Map<string, Site | 'several'>();
+function siteFinder(sites: NamedSite[]) {
+  const byName = new Map<string, NamedSite | 'several'>();
   for (const site of sites)
-    byName.set(
-      keyOf(site.name),
-      byName.has(keyOf(site.name)) ? 'several' : site,
-    );
+    byName.set(site.typedAs, byName.has(site.typedAs) ? 'several' : site);
 
   return (name: string) => {
-    const site = byName.get(keyOf(name));
+    const site = byName.get(name);
     if (!site)
       throw invalidFields({ site: `There is no site called "${name}".` });
     if (site === 'several')
@@ -68,7 +62,9 @@ export async function importShifts(context: CallerContext, csv: string) {
     csv,
     shiftLayout(agency),
   );
-  const findSite = siteFinder(await selectSites(db, agency.id));
+  const findSite = siteFinder(
+    await selectSitesNamed(db, agency.id, typedIn('site')),
+  );
   const named = [...typedIn('workerEmail'), ...typedIn('assigneeId')];
   const findWorker = workerFinder(
     await selectActiveWorkers(db, agency.id, named),

@@ -48,9 +48,15 @@ export function selectSite(db: Db, agencyId: string, siteId: string) {
     where id = ${siteId} and agency_id = ${agencyId}`);
 }
 
-export function selectSites(db: Db, agencyId: string) {
-  return db.many<Site>(sql`
-    select ${siteColumns} from sites where agency_id = ${agencyId}`);
+export type NamedSite = Site & { typedAs: string };
+
+/** A row for each site that each name could mean. */
+export function selectSitesNamed(db: Db, agencyId: string, names: string[]) {
+  return db.many<NamedSite>(sql`
+    select typed as "typedAs", ${siteColumns}
+    from unnest(${names}::text[]) typed
+    join sites on plain_name(sites.name) = plain_name(typed)
+    where agency_id = ${agencyId}`);
 }
 
 export async function selectSiteIdsNear(
