@@ -47,7 +47,7 @@ alter table timesheets
 create index on timesheets (invoice_id) where invoice_id is not null;
 create index on timesheets (agency_id, user_id, start_at)
   where status = 'approved' and export_id is null and invoice_id is null;
-create index on users (agency_id, id) where employment_type = 'employee';
+create index on users (agency_id, id) where employment_type <> 'employee';
 
 alter table expense_claims
   add column export_id uuid references payroll_exports,

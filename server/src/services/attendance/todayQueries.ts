@@ -38,6 +38,7 @@ function viewsOf(agencyId: string, now: Date): Record<TodayView, Sql> {
 export function selectToday(db: Db, agencyId: string, now: Date) {
   const views = viewsOf(agencyId, now);
   const count = (view: Sql) => sql`(select count(*) from (${view}) listed)`;
+  // `is true` makes the planner start from the few people who have no phone.
   return db.one<Today>(sql`
     with lone as not materialized (
       select assignee_id from shifts
@@ -54,7 +55,7 @@ export function selectToday(db: Db, agencyId: string, now: Date) {
       array(
         select ${contactJson} from users
         where agency_id = ${agencyId} and phone is null
-          and id in (select assignee_id from lone)
+          and (id in (select assignee_id from lone)) is true
         order by last_name, first_name limit ${limits.pageRows}
       ) as "loneWorkersWithoutPhone"`);
 }

@@ -94,6 +94,13 @@ test('work after the export’s last day stays waiting', async () => {
   assert.deepEqual(body, { timesheets: 1, expenses: 0 });
 });
 
+test('a subcontractor’s timesheet doesn’t count as waiting for payroll', async () => {
+  const { agency, worker } = await aSubcontractor(server);
+  await anApprovedDay(agency, worker);
+  const { body } = await agency.coordinator.get('/admin/payroll/waiting');
+  assert.equal(body.timesheets, 0);
+});
+
 test('of several exports at once, one takes the timesheet', async () => {
   const { agency, worker } = await anEmployee(server);
   await anApprovedDay(agency, worker);

@@ -31,11 +31,14 @@ function isUnexportedClaim(agencyId: string) {
 }
 
 export function countUnexported(db: Db, agencyId: string) {
+  // Most staff are employees, so it is quicker to rule out the others.
   return db.one<Unexported>(sql`
     select
-      (select count(*)::integer from timesheets join users on users.id = user_id
-        where ${isUnpaid(agencyId)}
-          and users.agency_id = ${agencyId} and ${isEmployee}) as timesheets,
+      (select count(*)::integer from timesheets
+        where ${isUnpaid(agencyId)} and not exists (
+          select from users where users.id = user_id
+            and users.agency_id = ${agencyId} and not ${isEmployee}
+        )) as timesheets,
       (select count(*)::integer from expense_claims
         where ${isUnexportedClaim(agencyId)}) as expenses`);
 }
