@@ -95,7 +95,8 @@ test('work after the export’s last day stays waiting', async () => {
 });
 
 test('a subcontractor’s timesheet doesn’t count as waiting for payroll', async () => {
-  const { agency, worker } = await aSubcontractor(server);
+  const agency = await anAgency(server);
+  const worker = await aSubcontractor(agency);
   await anApprovedDay(agency, worker);
   const { body } = await agency.coordinator.get('/admin/payroll/waiting');
   assert.equal(body.timesheets, 0);
