@@ -46,7 +46,7 @@ for (const [form, csv] of Object.entries(sameAsClean)) {
 }
 
 const refusedWith = {
-  'no column for: pay rate':
+  'no column for: rate':
     'site,role,date,start,end\nHarbour House,Porter,2027-04-03,09:00,17:00',
   'more than the header has': `${HEADER}\n${ROW.replace('12.50', '12,50')}`,
   'an amount in GBP, like 1250.00': `${HEADER}\n${ROW.replace('12.50', '"1,250"')}`,

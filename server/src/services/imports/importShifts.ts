@@ -74,12 +74,13 @@ export async function importShifts(context: CallerContext, csv: string) {
   const records = await read((row, rowNumber) => {
     rows.push({ rowNumber });
     const site = findSite(row.site);
-    if (row.endAt === row.startAt)
-      throw invalidFields({ endAt: 'The end is the same as the start.' });
-    const times = { startTime: row.startAt, endTime: row.endAt };
+    if (row.end === row.start)
+      throw invalidFields({ end: 'The end is the same as the start.' });
+    const times = { startTime: row.start, endTime: row.end };
     return parseInput(newShiftSchema, {
       ...row,
       ...periodOn(row.date, times, site.timeZone),
+      payRate: row.rate,
       siteId: site.id,
       assigneeId: findWorker(row),
     });
