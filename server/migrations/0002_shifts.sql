@@ -19,7 +19,7 @@ create index on sites (agency_id, time_zone);
 
 -- The ways in which people type one name come to one value.
 create function plain_name(name text) returns text language sql immutable as $$
-  select regexp_replace(replace(lower(normalize(name)), '’', ''''), '[\s\u00a0]+', ' ', 'g')
+  select regexp_replace(replace(lower(name), '’', ''''), '[\s\u00a0]+', ' ', 'g')
 $$;
 create index on sites (agency_id, plain_name(name));
 

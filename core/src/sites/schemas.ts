@@ -12,7 +12,8 @@ export const geofenceRadius = z.int().min(10).max(50_000);
 
 export const siteSchema = z.object({
   id,
-  name: shortText,
+  // Imported files are normalised too, so accents match however they were typed.
+  name: shortText.normalize(),
   address: text,
   lat: latitude,
   lng: longitude,

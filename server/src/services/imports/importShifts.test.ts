@@ -141,6 +141,11 @@ for (const [way, typedName] of Object.entries(waysToTypeAName)) {
   });
 }
 
+test('a site that was saved with its accents apart is found', async () => {
+  const body = await importAt('Café', 'Café'.normalize('NFD'));
+  assert.deepEqual(body, { created: 1 });
+});
+
 test('a name that two sites share is refused', async () => {
   const { fields } = await importAt('Depot', 'Depot', 'DEPOT');
   assert.match(fields['Row 2, site'], /Two sites are called/);
