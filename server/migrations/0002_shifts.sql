@@ -4,6 +4,8 @@ create table sites (
   id uuid primary key default gen_random_uuid(),
   agency_id uuid not null references agencies,
   name text not null,
+  -- What an import matches. The server folds it, as `lower` varies with the locale.
+  plain_name text not null,
   address text not null,
   lat double precision not null check (lat between -90 and 90),
   lng double precision not null check (lng between -180 and 180),
@@ -16,12 +18,7 @@ create index on sites (agency_id, name, id);
 create index on sites using gin ((name || ' ' || address) gin_trgm_ops);
 create index on sites (agency_id, lat);
 create index on sites (agency_id, time_zone);
-
--- The ways in which people type one name come to one value.
-create function plain_name(name text) returns text language sql immutable as $$
-  select regexp_replace(replace(lower(name), '’', ''''), '[\s\u00a0]+', ' ', 'g')
-$$;
-create index on sites (agency_id, plain_name(name));
+create index on sites (agency_id, plain_name);
 
 -- Steps through the index from one zone to the next, as `distinct` would read
 -- every site.

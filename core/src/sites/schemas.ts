@@ -12,8 +12,7 @@ export const geofenceRadius = z.int().min(10).max(50_000);
 
 export const siteSchema = z.object({
   id,
-  // Imported files are normalised too, so accents match however they were typed.
-  name: shortText.normalize(),
+  name: shortText,
   address: text,
   lat: latitude,
   lng: longitude,

@@ -131,6 +131,7 @@ async function importAt(typedName, ...siteNames) {
 
 const waysToTypeAName = {
   'a straight apostrophe': "Zoë's Café",
+  'accented capitals': 'ZOË’S CAFÉ',
   'two spaces': 'Zoë’s  Café',
   'a no-break space': 'Zoë’s\u00a0Café',
   'accents apart from their letters': 'Zoë’s Café'.normalize('NFD'),
@@ -143,6 +144,18 @@ for (const [way, typedName] of Object.entries(waysToTypeAName)) {
 
 test('a site that was saved with its accents apart is found', async () => {
   const body = await importAt('Café', 'Café'.normalize('NFD'));
+  assert.deepEqual(body, { created: 1 });
+});
+
+test('a renamed site is found by its new name', async () => {
+  const agency = await anAgency(server);
+  const site = await aSite(agency, { name: 'Depot' });
+  await agency.coordinator.put(`/admin/sites/${site.id}`, {
+    ...site,
+    name: 'Yard',
+  });
+  const row = ROW.replace('Harbour House', 'Yard');
+  const { body } = await importCsv(`${HEADER}\n${row}`, agency);
   assert.deepEqual(body, { created: 1 });
 });
 

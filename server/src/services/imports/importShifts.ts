@@ -1,23 +1,27 @@
 import { newShiftSchema } from '@rotalight/core/shifts/schemas';
 import { periodOn } from '@rotalight/core/shifts/series';
+import type { Site } from '@rotalight/core/sites/schemas';
 import type { User } from '@rotalight/core/staff/user';
 import type { CallerContext } from '../../context';
 import { selectAgency } from '../agency/queries';
 import { parseInput } from '../parseInput';
 import { invalidFields } from '../refusals';
 import { createShifts, OverlappingShifts } from '../shifts/createShifts';
-import { selectSitesNamed, type NamedSite } from '../sites/queries';
+import { plainName } from '../sites/plainName';
+import { selectSitesNamed } from '../sites/queries';
 import { selectActiveWorkers } from '../staff/queries';
 import { badRows, openCsv } from './openCsv';
 import { shiftLayout } from './shiftLayout';
 
-function siteFinder(sites: NamedSite[]) {
-  const byName = new Map<string, NamedSite | 'several'>();
-  for (const site of sites)
-    byName.set(site.typedAs, byName.has(site.typedAs) ? 'several' : site);
+function siteFinder(sites: Site[]) {
+  const byName = new Map<string, Site | 'several'>();
+  for (const site of sites) {
+    const name = plainName(site.name);
+    byName.set(name, byName.has(name) ? 'several' : site);
+  }
 
   return (name: string) => {
-    const site = byName.get(name);
+    const site = byName.get(plainName(name));
     if (!site)
       throw invalidFields({ site: `There is no site called "${name}".` });
     if (site === 'several')

@@ -11,6 +11,7 @@ import { readCursor, toPage } from '../../database/paging';
 import { andContains } from '../../database/search';
 import { invalidFields } from '../refusals';
 import { siteColumns } from './columns';
+import { plainName } from './plainName';
 
 /** Of a great circle, on the sphere that `metresBetween` measures on. */
 const KM_A_DEGREE = (6371.0088 * Math.PI) / 180;
@@ -33,9 +34,9 @@ function explainUnknownZone(error: unknown): never {
 export function insertSite(db: Db, agencyId: string, site: NewSite) {
   const saving = db.one<Site>(sql`
     insert into sites
-      (agency_id, name, address, lat, lng, time_zone, geofence_radius_m)
-    select id, ${site.name}, ${site.address}, ${site.lat}, ${site.lng},
-      ${site.timeZone},
+      (agency_id, name, plain_name, address, lat, lng, time_zone, geofence_radius_m)
+    select id, ${site.name}, ${plainName(site.name)}, ${site.address},
+      ${site.lat}, ${site.lng}, ${site.timeZone},
       coalesce(${site.geofenceRadiusM}, (config ->> 'geofenceDefaultM')::int)
     from agencies where id = ${agencyId}
     returning ${siteColumns}`);
@@ -48,15 +49,10 @@ export function selectSite(db: Db, agencyId: string, siteId: string) {
     where id = ${siteId} and agency_id = ${agencyId}`);
 }
 
-export type NamedSite = Site & { typedAs: string };
-
-/** A row for each site that each name could mean. */
 export function selectSitesNamed(db: Db, agencyId: string, names: string[]) {
-  return db.many<NamedSite>(sql`
-    select typed as "typedAs", ${siteColumns}
-    from unnest(${names}::text[]) typed
-    join sites on plain_name(sites.name) = plain_name(typed)
-    where agency_id = ${agencyId}`);
+  return db.many<Site>(sql`
+    select ${siteColumns} from sites
+    where agency_id = ${agencyId} and plain_name = any (${names.map(plainName)})`);
 }
 
 export async function selectSiteIdsNear(
@@ -100,8 +96,9 @@ export function updateSite(
 ) {
   const saving = db.maybeOne<Site>(sql`
     update sites
-    set name = ${site.name}, address = ${site.address}, lat = ${site.lat},
-      lng = ${site.lng}, time_zone = ${site.timeZone},
+    set name = ${site.name}, plain_name = ${plainName(site.name)},
+      address = ${site.address}, lat = ${site.lat}, lng = ${site.lng},
+      time_zone = ${site.timeZone},
       geofence_radius_m = coalesce(${site.geofenceRadiusM}, geofence_radius_m)
     where id = ${siteId} and agency_id = ${agencyId}
     returning ${siteColumns}`);
