@@ -19,7 +19,7 @@ const byImportance: Permission[] = [
   'fullScreen',
 ];
 
-function HelpBanner() {
+export function HelpBanner() {
   const t = useLabels();
   const { help, showHelp } = useSafety();
   if (!help) return null;

@@ -5,7 +5,10 @@ import { NoShifts } from '../../components/home/NoShifts';
 import { Tiles } from '../../components/home/Tiles';
 import { PasskeyOffer } from '../../components/profile/PasskeyOffer';
 import { HelpButton } from '../../components/safety/HelpButton';
-import { SafetyBanners } from '../../components/safety/SafetyBanners';
+import {
+  HelpBanner,
+  SafetyBanners,
+} from '../../components/safety/SafetyBanners';
 import { Screen } from '../../components/shell/Screen';
 import { Footer } from '../../components/ui/Footer';
 import { Column } from '../../components/ui/layout';
@@ -49,6 +52,7 @@ export function HomeScreen() {
       {/* Until it knows their shifts, the phone can't tell that they aren't on one. */}
       {!myShifts.data && (
         <Footer>
+          <HelpBanner />
           <HelpButton />
         </Footer>
       )}

@@ -136,6 +136,14 @@ test('Home leads back to a call that nobody has acknowledged', async () => {
   expect(await screen.findByText(RECEIVED)).toBeOnTheScreen();
 });
 
+test('Home leads back to a call before it has the worker’s shifts', async () => {
+  await aPhoneWithoutShifts();
+  await askForHelp();
+  await tap('Close');
+  await tap(/waiting to be acknowledged/);
+  expect(await screen.findByText(RECEIVED)).toBeOnTheScreen();
+});
+
 test('an earlier due check does not cover a call for help', async () => {
   const { phone } = await aPhoneOnLoneShift(server);
   await phone.setTime(today('10:50'));
